@@ -1,4 +1,65 @@
+// Packages that ship only ES modules or untranspiled source.
+const transformedPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'expo[^/]*',
+  '@expo[^/]*',
+  '@gorhom',
+  'gifted-charts-core',
+  '@exodus/bytes',
+  '@rapideditor',
+  'pako',
+  'supercluster',
+  'kdbush',
+  'd3-[^/]*',
+  'internmap',
+];
+
+const common = {
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/bench'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${transformedPackages.join('|')})/)`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+  setupFiles: ['<rootDir>/test/setup/common.ts'],
+};
+
+function createPhoneProject(displayName, platform, testMatch) {
+  return {
+    ...common,
+    displayName,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    transform: {
+      '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+    },
+    setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
+    // Their compiled builds hold worklets that Reanimated's Babel plugin no longer recognises.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+  };
+}
+
+const phoneDeviceTests = ['<rootDir>/src/device/phone/**/*.test.ts?(x)'];
+
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts', '!<rootDir>/src/device/phone/**'],
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+    },
+    createPhoneProject('screens', 'ios', [
+      '<rootDir>/**/*.test.tsx',
+      '!<rootDir>/src/device/phone/**',
+    ]),
+    createPhoneProject('ios', 'ios', phoneDeviceTests),
+    createPhoneProject('android', 'android', phoneDeviceTests),
+  ],
 };

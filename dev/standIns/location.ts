@@ -1,0 +1,3 @@
+import type { LocationDevice } from '../../src/device/location';
+
+export const previewLocation: LocationDevice = {};

@@ -1,0 +1,3 @@
+import { createNetwork } from '../../src/device/createNetwork';
+
+export const previewNetwork = createNetwork();

@@ -1,0 +1,3 @@
+import type { PhotoLibrary } from '../../src/device/photoLibrary';
+
+export const previewPhotoLibrary: PhotoLibrary = {};

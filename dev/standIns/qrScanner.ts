@@ -1,0 +1,3 @@
+import type { QrScanner } from '../../src/device/qrScanner';
+
+export const previewQrScanner: QrScanner = {};

@@ -1,0 +1,3 @@
+import type { TokenStorage } from '../../src/device/tokenStorage';
+
+export const previewTokenStorage: TokenStorage = {};

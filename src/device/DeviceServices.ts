@@ -1,0 +1,16 @@
+import type { Files } from './files';
+import type { LocationDevice } from './location';
+import type { Network } from './network';
+import type { PhotoLibrary } from './photoLibrary';
+import type { QrScanner } from './qrScanner';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything that the app needs from the device. Each entry point passes its own to `App`. */
+export interface DeviceServices {
+  location: LocationDevice;
+  photoLibrary: PhotoLibrary;
+  qrScanner: QrScanner;
+  files: Files;
+  tokenStorage: TokenStorage;
+  network: Network;
+}

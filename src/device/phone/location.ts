@@ -1,0 +1,3 @@
+import type { LocationDevice } from '../location';
+
+export const phoneLocation: LocationDevice = {};

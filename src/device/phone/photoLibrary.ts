@@ -1,0 +1,3 @@
+import type { PhotoLibrary } from '../photoLibrary';
+
+export const phonePhotoLibrary: PhotoLibrary = {};

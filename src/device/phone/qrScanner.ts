@@ -1,0 +1,3 @@
+import type { QrScanner } from '../qrScanner';
+
+export const phoneQrScanner: QrScanner = {};

@@ -1,0 +1,3 @@
+import type { TokenStorage } from '../tokenStorage';
+
+export const phoneTokenStorage: TokenStorage = {};

@@ -1,0 +1,78 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+import type { RootStackParamList, RouteName } from './routes';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+/** `getComponent` defers each screen's modules (charts, camera, maps) until its first visit. */
+export function RootNavigator({ initialRouteName }: { initialRouteName: RouteName }) {
+  return (
+    <Stack.Navigator
+      initialRouteName={initialRouteName}
+      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+    >
+      <Stack.Screen
+        name="SignIn"
+        getComponent={() => require('../screens/SignIn/SignInScreen').SignInScreen}
+      />
+      <Stack.Screen
+        name="Tours"
+        getComponent={() => require('../screens/Tours/ToursScreen').ToursScreen}
+      />
+      <Stack.Screen
+        name="TourEdit"
+        getComponent={() => require('../screens/TourEdit/TourEditScreen').TourEditScreen}
+      />
+      <Stack.Screen
+        name="TourDetail"
+        getComponent={() => require('../screens/TourDetail/TourDetailScreen').TourDetailScreen}
+      />
+      <Stack.Screen
+        name="PlaceEdit"
+        getComponent={() => require('../screens/PlaceEdit/PlaceEditScreen').PlaceEditScreen}
+      />
+      <Stack.Screen
+        name="PlaceDetail"
+        getComponent={() => require('../screens/PlaceDetail/PlaceDetailScreen').PlaceDetailScreen}
+      />
+      <Stack.Screen
+        name="DiaryEdit"
+        getComponent={() => require('../screens/Diary/DiaryEditScreen').DiaryEditScreen}
+      />
+      <Stack.Screen
+        name="GlobalMap"
+        getComponent={() => require('../screens/GlobalMap/GlobalMapScreen').GlobalMapScreen}
+      />
+      <Stack.Screen
+        name="Stats"
+        getComponent={() => require('../screens/Stats/StatsScreen').StatsScreen}
+      />
+      <Stack.Screen
+        name="Import"
+        getComponent={() => require('../screens/Import/ImportScreen').ImportScreen}
+      />
+      <Stack.Screen
+        name="Settings"
+        getComponent={() => require('../screens/Settings/SettingsScreen').SettingsScreen}
+      />
+      <Stack.Screen
+        name="RecentlyDeleted"
+        getComponent={() =>
+          require('../screens/RecentlyDeleted/RecentlyDeletedScreen').RecentlyDeletedScreen
+        }
+      />
+      <Stack.Screen
+        name="SyncStatus"
+        getComponent={() => require('../screens/Sync/SyncStatusScreen').SyncStatusScreen}
+      />
+      <Stack.Screen
+        name="PathEdit"
+        getComponent={() => require('../screens/PathEdit/PathEditScreen').PathEditScreen}
+      />
+      <Stack.Screen
+        name="PhotoViewer"
+        getComponent={() => require('../screens/Photos/PhotoViewerScreen').PhotoViewerScreen}
+      />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export function ImportScreen() {
+  return <Text>Import</Text>;
+}

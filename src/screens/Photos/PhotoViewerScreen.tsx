@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export function PhotoViewerScreen() {
+  return <Text>PhotoViewer</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export function ToursScreen() {
+  return <Text>Tours</Text>;
+}

@@ -1,0 +1,17 @@
+import { createNetwork } from '../../src/device/createNetwork';
+import { createFakeFiles } from './files';
+import { createFakeLocation } from './location';
+import { createFakePhotoLibrary } from './photoLibrary';
+import { createFakeQrScanner } from './qrScanner';
+import { createFakeTokenStorage } from './tokenStorage';
+
+export function createFakeDevice() {
+  return {
+    location: createFakeLocation(),
+    photoLibrary: createFakePhotoLibrary(),
+    qrScanner: createFakeQrScanner(),
+    files: createFakeFiles(),
+    tokenStorage: createFakeTokenStorage(),
+    network: createNetwork(),
+  };
+}

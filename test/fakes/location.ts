@@ -1,0 +1,5 @@
+import type { LocationDevice } from '../../src/device/location';
+
+export function createFakeLocation(): LocationDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoLibrary } from '../../src/device/photoLibrary';
+
+export function createFakePhotoLibrary(): PhotoLibrary {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { QrScanner } from '../../src/device/qrScanner';
+
+export function createFakeQrScanner(): QrScanner {
+  return {};
+}

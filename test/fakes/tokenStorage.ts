@@ -1,0 +1,5 @@
+import type { TokenStorage } from '../../src/device/tokenStorage';
+
+export function createFakeTokenStorage(): TokenStorage {
+  return {};
+}
