@@ -17,7 +17,7 @@ const transformedPackages = [
 ];
 
 const common = {
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/bench'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${transformedPackages.join('|')})/)`,
     '/node_modules/@react-native/babel-preset/',
@@ -26,11 +26,10 @@ const common = {
   setupFiles: ['<rootDir>/test/setup/common.ts'],
 };
 
-function createPhoneProject(displayName, platform, testMatch) {
+function createPhoneProject(platform, overrides) {
   return {
     ...common,
-    displayName,
-    testMatch,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: {
       '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
@@ -41,10 +40,12 @@ function createPhoneProject(displayName, platform, testMatch) {
       '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },
+    ...overrides,
   };
 }
 
-const phoneDeviceTests = ['<rootDir>/src/device/phone/**/*.test.ts?(x)'];
+const phoneDeviceDirectory = '<rootDir>/src/device/phone/';
+const phoneDeviceTests = { testMatch: [`${phoneDeviceDirectory}**/*.test.ts?(x)`] };
 
 module.exports = {
   testTimeout: 30_000,
@@ -52,14 +53,16 @@ module.exports = {
     {
       ...common,
       displayName: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts', '!<rootDir>/src/device/phone/**'],
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [phoneDeviceDirectory],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
     },
-    createPhoneProject('screens', 'ios', [
-      '<rootDir>/**/*.test.tsx',
-      '!<rootDir>/src/device/phone/**',
-    ]),
-    createPhoneProject('ios', 'ios', phoneDeviceTests),
-    createPhoneProject('android', 'android', phoneDeviceTests),
+    createPhoneProject('ios', {
+      displayName: 'screens',
+      testMatch: ['**/*.test.tsx'],
+      testPathIgnorePatterns: [phoneDeviceDirectory],
+    }),
+    createPhoneProject('ios', phoneDeviceTests),
+    createPhoneProject('android', phoneDeviceTests),
   ],
 };
