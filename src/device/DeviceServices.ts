@@ -1,5 +1,6 @@
 import type { Files } from './files';
 import type { LocationDevice } from './location';
+import type { MapDevice } from './map';
 import type { Network } from './network';
 import type { PhotoLibrary } from './photoLibrary';
 import type { QrScanner } from './qrScanner';
@@ -7,6 +8,7 @@ import type { TokenStorage } from './tokenStorage';
 
 /** Everything that the app needs from the device. Each entry point passes its own to `App`. */
 export interface DeviceServices {
+  map: MapDevice;
   location: LocationDevice;
   photoLibrary: PhotoLibrary;
   qrScanner: QrScanner;
