@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+
+export interface ConfirmationOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationRequest {
+  options: ConfirmationOptions;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+export const useConfirmationStore = create<{ request: ConfirmationRequest | null }>(() => ({
+  request: null,
+}));
+
+export function resolveConfirmation(isConfirmed: boolean): void {
+  useConfirmationStore.getState().request?.resolve(isConfirmed);
+  useConfirmationStore.setState({ request: null });
+}
+
+/** Shows a dialog and resolves with the answer. An unanswered earlier request resolves false. */
+export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+  resolveConfirmation(false);
+  return new Promise((resolve) => useConfirmationStore.setState({ request: { options, resolve } }));
+}
