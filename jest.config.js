@@ -17,7 +17,7 @@ const transformedPackages = [
 ];
 
 const common = {
-  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/bench'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${transformedPackages.join('|')})/)`,
     '/node_modules/@react-native/babel-preset/',
