@@ -1,0 +1,114 @@
+import type { LatLon } from '../geo/coordinates';
+import { getDistanceM, getLineLengthM } from '../geo/distance';
+import type { Place, Waypoint } from '../records';
+
+/** A place and the waypoints that follow it. Only the first leg of a route has no place. */
+export interface Leg {
+  place: Place | null;
+  waypoints: Waypoint[];
+}
+
+/** A leg while the route is built; one that is orphaned has waypoints and no place. */
+type Stretch = Leg;
+
+function compareStrings(left: string, right: string): number {
+  return left < right ? -1 : left > right ? 1 : 0;
+}
+
+function comparePlaces(left: Place, right: Place): number {
+  return left.order - right.order || compareStrings(left.id, right.id);
+}
+
+function compareWaypoints(left: Waypoint, right: Waypoint): number {
+  return left.seq - right.seq || compareStrings(left.id, right.id);
+}
+
+function groupWaypointsByPlaceId(waypoints: readonly Waypoint[]): Map<string | null, Waypoint[]> {
+  const groups = new Map<string | null, Waypoint[]>();
+  for (const waypoint of waypoints) {
+    const group = groups.get(waypoint.afterPlaceId);
+    if (group) group.push(waypoint);
+    else groups.set(waypoint.afterPlaceId, [waypoint]);
+  }
+  groups.forEach((group) => group.sort(compareWaypoints));
+  return groups;
+}
+
+function getGapM(from: LatLon | null | undefined, to: LatLon | null | undefined): number {
+  return from && to ? getDistanceM(from, to) : 0;
+}
+
+/** Returns the index of the stretch after which `orphans` add the least distance. */
+function findCheapestStretchIndex(stretches: Stretch[], orphans: Waypoint[]): number {
+  const addedDistancesM = stretches.map((stretch, index) => {
+    const end = stretch.waypoints.at(-1) ?? stretch.place;
+    const nextStart = stretches[index + 1]?.place ?? stretches[index + 1]?.waypoints[0];
+    return getGapM(end, orphans[0]) + getGapM(orphans.at(-1), nextStart) - getGapM(end, nextStart);
+  });
+  // On a tie the later stretch wins, so that a path follows a lone place instead of leading to it.
+  return addedDistancesM.lastIndexOf(Math.min(...addedDistancesM));
+}
+
+/**
+ * Orders a tour's live places and waypoints into legs. Waypoints whose `afterPlaceId` names none of
+ * `places` join, unchanged, the leg after which they add the least distance.
+ */
+export function buildRoute(places: readonly Place[], waypoints: readonly Waypoint[]): Leg[] {
+  const groups = groupWaypointsByPlaceId(waypoints);
+  const stretches: Stretch[] = [null, ...[...places].sort(comparePlaces)].map((place) => ({
+    place,
+    waypoints: groups.get(place?.id ?? null) ?? [],
+  }));
+
+  const placeIds = new Set(places.map((place) => place.id));
+  const missingPlaceIds = [...groups.keys()].filter((id) => id !== null && !placeIds.has(id));
+  for (const placeId of missingPlaceIds.sort()) {
+    const orphans = groups.get(placeId) ?? [];
+    const index = findCheapestStretchIndex(stretches, orphans);
+    stretches.splice(index + 1, 0, { place: null, waypoints: orphans });
+  }
+
+  const legs: Leg[] = [];
+  for (const stretch of stretches) {
+    const previousLeg = legs.at(-1);
+    if (stretch.place || !previousLeg) legs.push(stretch);
+    else previousLeg.waypoints = previousLeg.waypoints.concat(stretch.waypoints);
+  }
+  return legs;
+}
+
+export function getRoutePlaces(legs: readonly Leg[]): Place[] {
+  return legs.flatMap((leg) => leg.place ?? []);
+}
+
+export function getRoutePoints(legs: readonly Leg[]): (Place | Waypoint)[] {
+  return legs.flatMap(({ place, waypoints }) => (place ? [place, ...waypoints] : waypoints));
+}
+
+/** Returns, for each leg, the distance from its start to the next place. */
+export function getLegDistancesM(legs: readonly Leg[]): number[] {
+  return legs.map((leg, index) => {
+    const points = getRoutePoints([leg]);
+    return getLineLengthM(points) + getGapM(points.at(-1), legs[index + 1]?.place);
+  });
+}
+
+/**
+ * Gives `waypoints` the `afterPlaceId` and an increasing `seq` that store them as one leg in this
+ * order. A waypoint that needs no change is returned as the same object.
+ */
+export function assignToLeg(waypoints: readonly Waypoint[], placeId: string | null): Waypoint[] {
+  let previous: Waypoint | undefined;
+  return waypoints.map((waypoint) => {
+    const isInOrder = !previous || compareWaypoints(previous, waypoint) < 0;
+    const seq = previous && !isInOrder ? previous.seq + 1 : waypoint.seq;
+    const isUnchanged = isInOrder && waypoint.afterPlaceId === placeId;
+    previous = isUnchanged ? waypoint : { ...waypoint, afterPlaceId: placeId, seq };
+    return previous;
+  });
+}
+
+/** Returns the route's waypoints in order, each naming the leg that it is drawn in. */
+export function resolveWaypoints(legs: readonly Leg[]): Waypoint[] {
+  return legs.flatMap((leg) => assignToLeg(leg.waypoints, leg.place?.id ?? null));
+}
