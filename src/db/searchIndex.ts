@@ -1,0 +1,7 @@
+import type { RecordSet } from '../domain/records';
+import type { Connection } from './database';
+
+export async function updateSearchIndex(
+  _connection: Connection,
+  _records: Partial<RecordSet>,
+): Promise<void> {}

@@ -1,0 +1,112 @@
+import { extendBounds } from '../domain/geo/bounds';
+import type { LatLon } from '../domain/geo/coordinates';
+import type { Leg } from '../domain/route/route';
+import { summarizeRoute, type RouteOutline, type TourSummary } from '../domain/route/summary';
+import type { Connection, Transaction } from './database';
+import { getRoute, selectJson } from './recordReader';
+import { getRouteTopic, LOGBOOK_TOPIC } from './topics';
+
+const SUMMARY_QUERY = `
+  SELECT json_insert(
+    data,
+    '$.distanceM', coalesce(distance_m, 0),
+    '$.placeCount', coalesce(place_count, 0),
+    '$.sketch', coalesce(sketch, '')
+  ) AS data
+  FROM live_tours LEFT JOIN tour_summaries ON tour_id = id`;
+
+export function listTourSummaries(connection: Connection): Promise<TourSummary[]> {
+  return selectJson(connection, SUMMARY_QUERY);
+}
+
+export async function getTourSummary(
+  connection: Connection,
+  tourId: string,
+): Promise<TourSummary | null> {
+  const query = `${SUMMARY_QUERY} WHERE id = ?`;
+  const [summary] = await selectJson<TourSummary>(connection, query, [tourId]);
+  return summary ?? null;
+}
+
+export type TourOutline = RouteOutline & { tourId: string };
+
+export async function listTourOutlines(connection: Connection): Promise<TourOutline[]> {
+  const rows = await connection.getAll<{ tourId: string; bounds: string; line: string }>(
+    'SELECT tour_id AS tourId, bounds, line FROM tour_lines JOIN live_tours ON id = tour_id',
+  );
+  return rows.map(({ tourId, bounds, line }) => ({
+    tourId,
+    bounds: JSON.parse(bounds),
+    line: JSON.parse(line),
+  }));
+}
+
+export async function markToursStale(
+  transaction: Transaction,
+  tourIds: readonly string[],
+): Promise<void> {
+  if (tourIds.length === 0) return;
+  await transaction.run('INSERT OR IGNORE INTO stale_tours SELECT value FROM json_each(?)', [
+    JSON.stringify(tourIds),
+  ]);
+  tourIds.forEach((tourId) => transaction.markChanged(getRouteTopic(tourId)));
+}
+
+export async function listStaleTourIds(connection: Connection): Promise<string[]> {
+  const rows = await connection.getAll<{ id: string }>('SELECT tour_id AS id FROM stale_tours');
+  return rows.map((row) => row.id);
+}
+
+/** Derives a tour's summary and line from `legs`, which must be its whole stored route. */
+export async function storeTourSummary(
+  transaction: Transaction,
+  tourId: string,
+  legs: readonly Leg[],
+): Promise<void> {
+  const { distanceM, placeCount, sketch, bounds, line } = summarizeRoute(legs);
+  await transaction.run('INSERT OR REPLACE INTO tour_summaries VALUES (?, ?, ?, ?)', [
+    tourId,
+    distanceM,
+    placeCount,
+    sketch,
+  ]);
+  await transaction.run('INSERT OR REPLACE INTO tour_lines VALUES (?, ?, ?)', [
+    tourId,
+    JSON.stringify(bounds),
+    JSON.stringify(line),
+  ]);
+  await transaction.run('DELETE FROM stale_tours WHERE tour_id = ?', [tourId]);
+  transaction.markChanged(LOGBOOK_TOPIC);
+}
+
+export async function refreshTour(transaction: Transaction, tourId: string): Promise<void> {
+  await storeTourSummary(transaction, tourId, await getRoute(transaction, tourId));
+}
+
+export async function refreshStaleTours(transaction: Transaction): Promise<void> {
+  for (const tourId of await listStaleTourIds(transaction)) await refreshTour(transaction, tourId);
+}
+
+/** Accounts for one more point of a route without reading it. The line stays as it was. */
+export async function extendTourSummary(
+  transaction: Transaction,
+  tourId: string,
+  point: LatLon,
+  addedDistanceM: number,
+): Promise<void> {
+  await transaction.run(
+    `INSERT INTO tour_summaries VALUES (?, ?, 0, '')
+     ON CONFLICT DO UPDATE SET distance_m = distance_m + excluded.distance_m`,
+    [tourId, addedDistanceM],
+  );
+  const [bounds = null] = await selectJson<RouteOutline['bounds']>(
+    transaction,
+    'SELECT bounds AS data FROM tour_lines WHERE tour_id = ?',
+    [tourId],
+  );
+  await transaction.run(
+    `INSERT INTO tour_lines VALUES (?, ?, '[]') ON CONFLICT DO UPDATE SET bounds = excluded.bounds`,
+    [tourId, JSON.stringify(extendBounds(bounds, point))],
+  );
+  transaction.markChanged(LOGBOOK_TOPIC);
+}

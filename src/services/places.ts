@@ -1,0 +1,76 @@
+import type { Database, Transaction } from '../db/database';
+import { getRecords, getRoute } from '../db/recordReader';
+import { patchRecords, storeLocalRecords, writeRecords } from '../db/recordWriter';
+import type { RecordPatches } from '../domain/changes';
+import type { Place, PlaceFields, Waypoint } from '../domain/records';
+import {
+  getEndInsertion,
+  getLegInsertion,
+  proposeInsertion,
+  type Insertion,
+} from '../domain/route/insertion';
+import { getInsertChanges, getReorderChanges } from '../domain/route/placeOrder';
+import { assignToLeg, getRoutePlaces, type Leg } from '../domain/route/route';
+import { applyPatches } from './edits';
+
+/** Where a new place goes: where the recorded line passes it, at the end, or at an index. */
+export type Placement = 'proposed' | 'end' | number;
+
+function findInsertion(legs: Leg[], fields: PlaceFields, placement: Placement): Insertion {
+  if (typeof placement === 'number') return getLegInsertion(legs, placement, fields);
+  const proposal = placement === 'proposed' ? proposeInsertion(legs, fields) : null;
+  return proposal ?? getEndInsertion(legs);
+}
+
+/** Stores `waypoints`, in this order, as the leg of `placeId`. Returns the patches that undo it. */
+export function moveWaypointsToLeg(
+  transaction: Transaction,
+  waypoints: readonly Waypoint[],
+  placeId: string | null,
+): Promise<RecordPatches> {
+  const patches = assignToLeg(waypoints, placeId)
+    .filter((waypoint, index) => waypoint !== waypoints[index])
+    .map(({ id, afterPlaceId, seq }) => ({ id, afterPlaceId, seq }));
+  return patchRecords(transaction, { waypoints: patches });
+}
+
+/** The form chooses `id` when it opens, so saving twice stores one place. */
+export async function addPlace(
+  database: Database,
+  { id, tourId }: Pick<Place, 'id' | 'tourId'>,
+  fields: PlaceFields,
+  placement: Placement = 'proposed',
+): Promise<void> {
+  await writeRecords(database, async (transaction) => {
+    if ((await getRecords(transaction, 'places', [id])).length > 0) return;
+    const legs = await getRoute(transaction, tourId);
+    const { index, waypointCount } = findInsertion(legs, fields, placement);
+    const { order, changes } = getInsertChanges(getRoutePlaces(legs), index);
+    const updatedAt = new Date().toISOString();
+    const place: Place = { id, tourId, order, ...fields, updatedAt, deleted: false };
+    await storeLocalRecords(transaction, { places: [place] });
+    await patchRecords(transaction, { places: changes });
+    await moveWaypointsToLeg(transaction, legs[index]?.waypoints.slice(waypointCount) ?? [], id);
+  });
+}
+
+export async function updatePlace(
+  database: Database,
+  id: string,
+  changedFields: Partial<PlaceFields>,
+): Promise<void> {
+  await applyPatches(database, { places: [{ id, ...changedFields }] });
+}
+
+/** Stores the places in the order of `placeIds`. Returns the patches that undo it. */
+export function reorderPlaces(
+  database: Database,
+  placeIds: readonly string[],
+): Promise<RecordPatches> {
+  return writeRecords(database, async (transaction) => {
+    const places = await getRecords(transaction, 'places', placeIds);
+    const placeById = new Map(places.map((place) => [place.id, place]));
+    const orderedPlaces = placeIds.flatMap((id) => placeById.get(id) ?? []);
+    return patchRecords(transaction, { places: getReorderChanges(orderedPlaces) });
+  });
+}
