@@ -44,8 +44,10 @@ class PhotonGeocoder:
         if query.lat is not None and query.lon is not None:
             # 0.1° is about 11 km: enough to rank results, too coarse to locate the user.
             parameters |= {"lat": f"{query.lat:.1f}", "lon": f"{query.lon:.1f}"}
-        # Photon answers 400 to a `lang` that it has not indexed, but ignores such a header.
-        headers = {"User-Agent": "Wendlog", "Accept-Language": query.lang}
+        headers = {"User-Agent": "Wendlog"}
+        if query.lang:
+            # Photon answers 400 to a `lang` that it has not indexed, but ignores such a header.
+            headers["Accept-Language"] = query.lang
         try:
             response = requests.get(
                 f"{self.base_url.rstrip('/')}/api",
