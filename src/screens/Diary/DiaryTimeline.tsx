@@ -1,0 +1,3 @@
+export function DiaryTimeline(_props: { tourId: string }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Place } from '../../domain/records';
+
+export function PlaceDiarySection(_props: { place: Place }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Tour } from '../../domain/records';
+
+export function RecordingBanner(_props: { tour: Tour }): null {
+  return null;
+}
