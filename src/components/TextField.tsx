@@ -1,0 +1,78 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import type { IconName } from '../config/icons';
+import { colors, sizes, typography } from '../config/theme';
+import { Field, FieldBox, type FieldProps } from './Field';
+import { Icon } from './Icon';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  trailing?: ReactNode;
+  inputStyle?: TextInputProps['style'];
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  action,
+  style,
+  icon,
+  trailing,
+  inputStyle,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field {...{ label, isLabelHidden, error, hint, action, style }}>
+      <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
+        {icon && <Icon name={icon} size={20} color={colors.textSecondary} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primary}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+        />
+        {trailing}
+      </FieldBox>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.field - 2,
+    padding: 0,
+    color: colors.text,
+    // FieldBox shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 112,
+    maxHeight: 240,
+    paddingTop: 14,
+    paddingBottom: 14,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+  },
+});

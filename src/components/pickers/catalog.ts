@@ -1,0 +1,34 @@
+export interface CatalogGroup {
+  title: string;
+  items: { value: string; label: string }[];
+}
+
+/** Keeps the items whose label, value or group title contain every word of `query`. */
+export function filterCatalog(groups: CatalogGroup[], query: string): CatalogGroup[] {
+  const words = query.toLowerCase().split(/\s+/);
+  return groups
+    .map(({ title, items }) => ({
+      title,
+      items: items.filter(({ value, label }) => {
+        const text = `${label} ${value} ${title}`.toLowerCase();
+        return words.every((word) => text.includes(word));
+      }),
+    }))
+    .filter(({ items }) => items.length > 0);
+}
+
+export function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+/** The first `count` distinct suggestions, of which the last gives way to a missing `selected`. */
+export function getQuickValues<Value>(
+  suggestions: Value[],
+  selected: Value,
+  count: number,
+): Value[] {
+  const values = [...new Set(suggestions)].slice(0, count);
+  return values.includes(selected) ? values : [...values.slice(0, count - 1), selected];
+}
