@@ -1,3 +1,5 @@
+import type { Database } from '../db/database';
+import type { DatePicker } from './datePicker';
 import type { Files } from './files';
 import type { LocationDevice } from './location';
 import type { MapDevice } from './map';
@@ -8,6 +10,7 @@ import type { TokenStorage } from './tokenStorage';
 
 /** Everything that the app needs from the device. Each entry point passes its own to `App`. */
 export interface DeviceServices {
+  openDatabase: () => Promise<Database>;
   map: MapDevice;
   location: LocationDevice;
   photoLibrary: PhotoLibrary;
@@ -15,4 +18,5 @@ export interface DeviceServices {
   files: Files;
   tokenStorage: TokenStorage;
   network: Network;
+  datePicker: DatePicker;
 }

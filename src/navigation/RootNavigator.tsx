@@ -9,7 +9,7 @@ export function RootNavigator({ initialRouteName }: { initialRouteName: RouteNam
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
-      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      screenOptions={{ headerShown: false, title: 'Wendlog', cardStyle: { flex: 1 } }}
     >
       <Stack.Screen
         name="SignIn"

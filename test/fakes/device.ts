@@ -1,4 +1,5 @@
 import { createNetwork } from '../../src/device/createNetwork';
+import { createFakeDatePicker } from './datePicker';
 import { createFakeFiles } from './files';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
@@ -15,5 +16,6 @@ export function createFakeDevice() {
     files: createFakeFiles(),
     tokenStorage: createFakeTokenStorage(),
     network: createNetwork(),
+    datePicker: createFakeDatePicker(),
   };
 }

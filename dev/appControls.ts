@@ -1,0 +1,39 @@
+import { CommonActions } from '@react-navigation/native';
+
+import { generateLogbook } from '../bench/logbook/generateLogbook';
+import type { DeviceSettings } from '../src/config/settings';
+import { storeLocalRecords, writeRecords } from '../src/db/recordWriter';
+import { openPhoneDatabase } from '../src/device/phone/database';
+import type { RecordSet } from '../src/domain/records';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { updateSettings } from '../src/stores/settingsStore';
+import { registerControls } from './controls';
+import { buildDemoLogbook } from './demo/buildDemoLogbook';
+
+async function seedRecords(records: Partial<RecordSet>): Promise<void> {
+  const database = await openPhoneDatabase();
+  await writeRecords(database, (transaction) => storeLocalRecords(transaction, records));
+}
+
+registerControls('Logbook', {
+  loadDemoLogbook: { label: 'Load the demo logbook', run: () => seedRecords(buildDemoLogbook()) },
+  loadBaselineLogbook: {
+    label: 'Load 100 tours',
+    run: () => seedRecords(generateLogbook('baseline', 1)),
+  },
+  loadLargeLogbook: {
+    label: 'Load 1,000 tours',
+    run: () => seedRecords(generateLogbook('large', 1)),
+  },
+  seedRecords: { run: seedRecords },
+});
+
+registerControls('App', {
+  restartApp: { label: 'Restart the app', run: () => window.location.reload() },
+  getRouteName: { run: () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name },
+  navigate: {
+    run: ({ name, params }: { name: string; params?: object }) =>
+      navigationRef.dispatch(CommonActions.navigate(name, params)),
+  },
+  updateSettings: { run: (changes: Partial<DeviceSettings>) => updateSettings(changes) },
+});
