@@ -1,0 +1,3 @@
+export function FilterChips(_props: { showsSearch?: boolean; isOverMap?: boolean }): null {
+  return null;
+}

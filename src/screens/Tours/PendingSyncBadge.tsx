@@ -1,0 +1,3 @@
+export function PendingSyncBadge(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordingBadge(_props: { tourId: string }): null {
+  return null;
+}
