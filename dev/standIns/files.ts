@@ -1,3 +1,74 @@
-import type { Files } from '../../src/device/files';
+import type { Files, IncomingFile } from '../../src/device/files';
+import { registerControls } from '../controls';
 
-export const previewFiles: Files = {};
+const openedFilesByUri = new Map<string, File>();
+const listeners = new Set<(uri: string) => void>();
+let downloadUrls: string[] = [];
+
+function toIncomingFile(file: File): IncomingFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    dispose: () => undefined,
+  };
+}
+
+export function chooseBrowserFile(accept = ''): Promise<File | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
+    input.addEventListener('cancel', () => resolve(null));
+    input.click();
+  });
+}
+
+/** The browser's file chooser stands in for the picker, and a download for the share sheet. */
+export const previewFiles: Files = {
+  async pickFile() {
+    const file = await chooseBrowserFile();
+    return file && toIncomingFile(file);
+  },
+
+  openFile(uri) {
+    const file = openedFilesByUri.get(uri);
+    if (!file) throw new Error(`No file was opened under the URI ${uri}`);
+    return toIncomingFile(file);
+  },
+
+  subscribeToOpenedFiles(listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+
+  createFile(name, { mimeType }) {
+    const chunks: string[] = [];
+    return {
+      append: (text) => void chunks.push(text),
+      async share() {
+        const href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
+        downloadUrls.push(href);
+        Object.assign(document.createElement('a'), { href, download: name }).click();
+      },
+    };
+  },
+
+  deleteOutgoingFiles() {
+    downloadUrls.forEach((url) => URL.revokeObjectURL(url));
+    downloadUrls = [];
+  },
+};
+
+registerControls('Files', {
+  openFileFromOtherApp: {
+    label: 'Open a file from another app',
+    async run(argument) {
+      const given = argument as { name: string; text: string } | undefined;
+      const file = given ? new File([given.text], given.name) : await chooseBrowserFile();
+      if (!file) return;
+      const uri = `file:///inbox/${openedFilesByUri.size}`;
+      openedFilesByUri.set(uri, file);
+      listeners.forEach((listener) => listener(uri));
+    },
+  },
+});
