@@ -1,19 +1,21 @@
 import type { ComponentType, ReactElement, Ref } from 'react';
 
-import type { Place } from '../domain/records';
+import type { MapStyle } from '../config/settings';
+import type { LatLon } from '../domain/geo/coordinates';
+import type { Camera, Padding, ScreenPoint, Size } from '../domain/map/viewport';
 
-type LatLon = Pick<Place, 'lat' | 'lon'>;
-
-export interface Camera {
-  center: LatLon;
-  zoom: number;
-}
-
+/** A polyline over a dark casing. Each segment takes the short way over 180° longitude. */
 export interface MapLine {
   id: string;
   points: LatLon[];
   color: string;
   width: number;
+  zIndex: number;
+}
+
+export interface MapDot {
+  id: string;
+  position: LatLon;
 }
 
 export interface MapMarker {
@@ -21,20 +23,45 @@ export interface MapMarker {
   position: LatLon;
   accessibilityLabel: string;
   content: ReactElement;
+  /** Changes whenever `content` looks different, because the phone caches it as a bitmap. */
+  contentKey: string;
+  size: Size;
+  /** The point of `content` that lies on `position`, from its top left corner. */
+  anchor: ScreenPoint;
+  zIndex: number;
   onPress?: () => void;
+  /** Makes the marker draggable. */
+  onDragEnd?: (position: LatLon) => void;
 }
 
 export interface MapViewHandle {
-  moveCamera(camera: Camera, isAnimated: boolean): void;
+  animateCamera(camera: Camera): void;
+  /** Resolves to a data URI of the base map. Valid after `onTilesLoad`. */
+  takeSnapshot(): Promise<string>;
 }
 
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
-  initialCamera: Camera;
-  lines: MapLine[];
-  markers: MapMarker[];
+  mapStyle: MapStyle;
+  /** The area under other views. The camera's center and the provider's logo stay outside it. */
+  padding: Padding;
+  /** Called once, when the view has been laid out. */
+  getInitialCamera: (size: Size) => Camera;
+  lines?: MapLine[];
+  dots?: MapDot[];
+  markers?: MapMarker[];
+  onCameraMoveStart?: (isGesture: boolean) => void;
+  /** Called after each layout and whenever the camera comes to rest. */
+  onCameraIdle?: (camera: Camera, size: Size) => void;
+  onTilesLoad?: () => void;
+  /** `poiName` is set when the press hit one of the provider's points of interest. */
+  onPress?: (position: LatLon, poiName: string | null) => void;
+  onLongPress?: (position: LatLon) => void;
 }
 
 export interface MapDevice {
+  /** False in a build without a Maps key, where mounting `MapView` would crash. */
+  isAvailable: boolean;
+  /** Fills its parent. North is always up. */
   MapView: ComponentType<MapViewProps>;
 }

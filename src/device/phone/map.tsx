@@ -1,3 +1,10 @@
-import type { MapDevice } from '../map';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
-export const phoneMap: MapDevice = { MapView: () => null };
+import type { MapDevice } from '../map';
+import { GoogleMapView } from './googleMap/GoogleMapView';
+
+export const phoneMap: MapDevice = {
+  isAvailable: Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS] === true,
+  MapView: GoogleMapView,
+};

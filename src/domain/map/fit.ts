@@ -1,0 +1,92 @@
+import { extendBounds, type Bounds } from '../geo/bounds';
+import { wrapLongitude, type LatLon } from '../geo/coordinates';
+import { projectPoint, unprojectPoint } from '../geo/mercator';
+import {
+  clampZoom,
+  getWorldSize,
+  MIN_ZOOM,
+  TILE_SIZE,
+  type Camera,
+  type MapFrame,
+  type Viewport,
+  type WorldRect,
+} from './viewport';
+
+/** Leaves room for a marker and its label at the edge of the bounds. */
+const FIT_MARGIN = 44;
+const MAX_FIT_ZOOM = 15;
+const SINGLE_POINT_ZOOM = 11;
+const WORLD_CAMERA: Camera = { center: { lat: 30, lon: 10 }, zoom: MIN_ZOOM };
+
+export function projectBounds({ south, west, north, east }: Bounds): WorldRect {
+  const min = projectPoint({ lat: north, lon: west });
+  const max = projectPoint({ lat: south, lon: east });
+  return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
+}
+
+function getUsableLength(length: number): number {
+  return Math.max(length - 2 * FIT_MARGIN, length / 2, 1);
+}
+
+/** Returns the camera that shows `bounds` in the unpadded area, or the world for null. */
+export function fitBounds(bounds: Bounds | null, { size, padding }: MapFrame): Camera {
+  if (!bounds) return WORLD_CAMERA;
+  const { minX, minY, maxX, maxY } = projectBounds(bounds);
+  const { lat, lon } = unprojectPoint({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 });
+  const worldSize = Math.min(
+    getUsableLength(size.width) / (maxX - minX),
+    getUsableLength(size.height - padding.top - padding.bottom) / (maxY - minY),
+  );
+  const zoom = Number.isFinite(worldSize) ? Math.log2(worldSize / TILE_SIZE) : SINGLE_POINT_ZOOM;
+  return {
+    center: { lat, lon: wrapLongitude(lon) },
+    zoom: clampZoom(Math.min(zoom, MAX_FIT_ZOOM)),
+  };
+}
+
+/** Merges the boxes that end within `maxSpan` degrees east of `west`. */
+function mergeBoundsFrom(west: number, boxes: readonly Bounds[], maxSpan: number) {
+  const bounds = { south: 90, north: -90, west, east: west };
+  let boxCount = 0;
+  for (const box of boxes) {
+    const east = box.east + 360 * Math.ceil((west - box.west) / 360);
+    if (east - west > maxSpan) continue;
+    boxCount += 1;
+    bounds.east = Math.max(bounds.east, east);
+    bounds.south = Math.min(bounds.south, box.south);
+    bounds.north = Math.max(bounds.north, box.north);
+  }
+  return { bounds, boxCount };
+}
+
+/**
+ * Fits all `boxes`, the short way around the globe. When they are wider than the map at its
+ * minimum zoom, it fits as many as possible, since their common center may show none of them.
+ */
+export function fitAllBounds(boxes: readonly Bounds[], frame: MapFrame): Camera {
+  const maxSpan = (360 * frame.size.width) / getWorldSize(MIN_ZOOM);
+  // Rounding limits the candidates for the western edge to 72, whatever the number of boxes.
+  const westByBand = new Map<number, number>();
+  for (const { west } of boxes) {
+    const band = Math.floor(wrapLongitude(west) / 5);
+    const current = westByBand.get(band);
+    if (current === undefined || wrapLongitude(west) < wrapLongitude(current)) {
+      westByBand.set(band, west);
+    }
+  }
+  const [best] = [...westByBand.values()]
+    .map((west) => mergeBoundsFrom(west, boxes, maxSpan))
+    .filter(({ boxCount }) => boxCount > 0)
+    .sort((first, second) => second.boxCount - first.boxCount);
+  return fitBounds(best?.bounds ?? boxes[0] ?? null, frame);
+}
+
+/** Fits a cluster's `positions`, at `expansionZoom` or more, and always nearer than `viewport`. */
+export function fitCluster(
+  positions: readonly LatLon[],
+  expansionZoom: number,
+  viewport: Viewport,
+): Camera {
+  const { center, zoom } = fitBounds(positions.reduce<Bounds | null>(extendBounds, null), viewport);
+  return { center, zoom: clampZoom(Math.max(zoom, expansionZoom, viewport.camera.zoom + 1)) };
+}
