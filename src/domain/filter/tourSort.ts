@@ -1,8 +1,7 @@
 import type { TourSummary } from '../route/summary';
 
-export type SortKey = 'date' | 'name' | 'distance' | 'places';
-export type SortDirection = 'asc' | 'desc';
-
+type SortKey = 'date' | 'name' | 'distance' | 'places';
+type SortDirection = 'asc' | 'desc';
 type Comparator = (a: TourSummary, b: TourSummary) => number;
 
 function compareCodeUnits(a: string, b: string): number {
@@ -31,10 +30,10 @@ function createComparator(key: SortKey, locale: string | undefined): Comparator 
 /** Undated tours are last in both directions of the date. Among equals, the latest added leads. */
 export function sortTours(
   tours: readonly TourSummary[],
-  key: SortKey,
-  direction: SortDirection,
+  sort: `${SortKey}-${SortDirection}`,
   locale?: string,
 ): TourSummary[] {
+  const [key, direction] = sort.split('-') as [SortKey, SortDirection];
   const compare = createComparator(key, locale);
   const sign = direction === 'asc' ? 1 : -1;
   const sorted = [...tours].sort(

@@ -1,5 +1,62 @@
-import { Text } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ErrorState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { spacing } from '../../config/theme';
+import { useFilteredTours } from '../../hooks/useFilteredTours';
+import { FilterChips } from '../Filter/FilterChips';
+import { NoToursState } from './NoToursState';
+import { SearchBar } from './SearchBar';
+import { TourList } from './TourList';
+import { ToursBar } from './ToursBar';
+import { ToursHeader } from './ToursHeader';
+import { useTourSort } from './useTourSort';
 
 export function ToursScreen() {
-  return <Text>Tours</Text>;
+  const filteredTours = useFilteredTours();
+  const { status, tours, allTours, words, reload } = filteredTours;
+  const [sort, setSort] = useTourSort();
+  const hasTours = allTours.length > 0;
+
+  function renderContent() {
+    if (status === 'pending') {
+      return (
+        <View style={styles.skeleton}>
+          <Skeleton count={5} />
+        </View>
+      );
+    }
+    if (status === 'success' && hasTours) {
+      return <TourList allTours={allTours} tours={tours} words={words} sort={sort} />;
+    }
+    return (
+      <ScrollView contentContainerStyle={styles.state}>
+        {status === 'error' ? (
+          <ErrorState title="Couldn’t load your tours" onRetry={reload} />
+        ) : (
+          <NoToursState />
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Screen isScrollable={false}>
+      <ToursHeader {...filteredTours} />
+      {hasTours && (
+        <>
+          <SearchBar sort={sort} onSortChange={setSort} />
+          <FilterChips />
+        </>
+      )}
+      {renderContent()}
+      {status === 'success' && hasTours && <ToursBar />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { padding: spacing.gutter },
+  state: { flexGrow: 1, paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,16 @@
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { clearFilter } from '../../stores/filterStore';
+
+export function NoMatchesState() {
+  return (
+    <EmptyState
+      isCompact
+      icon="magnify"
+      title="No tours match"
+      message="Try other words or fewer filters."
+    >
+      <Button label="Clear filter" variant="secondary" onPress={clearFilter} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { SearchField } from '../../components/SearchField';
+import { TOUR_SORT_LABELS, type TourSort } from '../../config/settings';
+import { spacing } from '../../config/theme';
+import { setSearchQuery, useFilterStore } from '../../stores/filterStore';
+import { SortSheet } from './SortSheet';
+
+interface SearchBarProps {
+  sort: TourSort;
+  onSortChange: (sort: TourSort) => void;
+}
+
+export function SearchBar({ sort, onSortChange }: SearchBarProps) {
+  const query = useFilterStore((filter) => filter.query);
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  return (
+    <Row gap={10} style={styles.row}>
+      <SearchField
+        label="Search tours, notes, diary"
+        value={query}
+        onChangeText={setSearchQuery}
+        style={styles.field}
+      />
+      <IconButton
+        icon="sort-variant"
+        label={`Sort: ${TOUR_SORT_LABELS[sort]}`}
+        onPress={() => setIsSortSheetOpen(true)}
+      />
+      <SortSheet
+        isOpen={isSortSheetOpen}
+        onClose={() => setIsSortSheetOpen(false)}
+        sort={sort}
+        onChange={onSortChange}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  field: { flex: 1 },
+});
