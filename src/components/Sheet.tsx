@@ -42,6 +42,10 @@ interface SheetProps {
 
 /** A modal bottom sheet. Its content is mounted only while it is open. */
 export function Sheet(props: SheetProps) {
+  useEffect(() => {
+    if (props.isOpen) Keyboard.dismiss();
+  }, [props.isOpen]);
+
   // Portals stack in mount order, so mounting on demand puts the latest sheet on top.
   return props.isOpen ? (
     <Portal>
@@ -60,7 +64,6 @@ function OpenSheet({ onClose, title, subtitle, footer, isFullHeight, children }:
     return true;
   });
   useEffect(() => {
-    Keyboard.dismiss();
     offsetY.set(withSpring(0, motion.sheetSpring));
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { IconName } from '../config/icons';
@@ -26,6 +26,11 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  // Inside a sheet or dialog, Paper's Portal delivers `value` one commit late, and the native input
+  // would revert each keystroke and move the caret. The typed text bridges that commit.
+  const [typedText, setTypedText] = useState<string>();
+  useLayoutEffect(() => setTypedText(undefined), [typedText]);
+
   return (
     <Field {...{ label, isLabelHidden, error, hint, action, style }}>
       <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
@@ -39,6 +44,11 @@ export function TextField({
           selectionColor={colors.primary}
           maxFontSizeMultiplier={2}
           {...inputProps}
+          value={inputProps.value === undefined ? undefined : (typedText ?? inputProps.value)}
+          onChangeText={(text) => {
+            setTypedText(text);
+            inputProps.onChangeText?.(text);
+          }}
           style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
           onFocus={(event) => {
             setIsFocused(true);

@@ -25,7 +25,7 @@ export const TOUR_SORT_LABELS: Record<TourSort, string> = {
 
 export const TOUR_SORTS = Object.keys(TOUR_SORT_LABELS) as TourSort[];
 
-export const LINE_WIDTH_RANGE = { min: 1, max: 8 } as const;
+export const LINE_WIDTHS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 /** Device-only: never synced and never exported. */
 export interface DeviceSettings {

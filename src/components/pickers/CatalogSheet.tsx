@@ -2,13 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, spacing } from '../../config/theme';
+import { splitIntoBatches } from '../../domain/batches';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { filterCatalog, splitIntoRows, type CatalogGroup } from './catalog';
+import { filterCatalog, type CatalogGroup } from './catalog';
 
 const MIN_CELL_WIDTH = 80;
 
@@ -30,7 +31,7 @@ export function CatalogSheet(props: CatalogSheetProps) {
   const columnCount = Math.max(4, Math.floor(gridWidth / MIN_CELL_WIDTH));
   const sections = filterCatalog(groups, query).map((group) => ({
     key: group.title,
-    data: splitIntoRows(group.items, columnCount),
+    data: splitIntoBatches(group.items, columnCount),
   }));
 
   return (

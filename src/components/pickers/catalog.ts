@@ -17,12 +17,6 @@ export function filterCatalog(groups: CatalogGroup[], query: string): CatalogGro
     .filter(({ items }) => items.length > 0);
 }
 
-export function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
 /** The first `count` distinct suggestions, of which the last gives way to a missing `selected`. */
 export function getQuickValues<Value>(
   suggestions: Value[],

@@ -1,0 +1,3 @@
+export function PhotosSection(): null {
+  return null;
+}

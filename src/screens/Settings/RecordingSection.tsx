@@ -1,0 +1,3 @@
+export function RecordingSection(): null {
+  return null;
+}

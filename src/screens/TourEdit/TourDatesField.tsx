@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { DateField } from '../../components/DateField';
+import { FieldError } from '../../components/Field';
+import { Row } from '../../components/Row';
+import { spacing } from '../../config/theme';
+import type { TourFields } from '../../domain/records';
+
+type TourDates = Pick<TourFields, 'startDate' | 'endDate'>;
+
+interface TourDatesFieldProps {
+  dates: TourDates;
+  /** The end date's error. */
+  error?: string;
+  onChange: (changes: Partial<TourDates>) => void;
+}
+
+export function TourDatesField({ dates, error, onChange }: TourDatesFieldProps) {
+  return (
+    <View style={styles.container}>
+      <Row style={styles.row}>
+        <DateField
+          label="Start"
+          value={dates.startDate}
+          initialValue={dates.endDate}
+          onChange={(startDate) => onChange({ startDate })}
+          onClear={() => onChange({ startDate: null })}
+          style={styles.field}
+        />
+        <DateField
+          label="End"
+          value={dates.endDate}
+          initialValue={dates.startDate}
+          isInvalid={error !== undefined}
+          onChange={(endDate) => onChange({ endDate })}
+          onClear={() => onChange({ endDate: null })}
+          style={styles.field}
+        />
+      </Row>
+      {error !== undefined && <FieldError message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'flex-end', gap: spacing.sm },
+  row: { alignSelf: 'stretch', alignItems: 'flex-start' },
+  field: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormik } from 'formik';
+
+import { getChangedFields } from '../../domain/changes';
+import type { TourFields } from '../../domain/records';
+import { getFormErrors, tourFieldsSchema } from '../../domain/schemas';
+import { sanitizeText } from '../../domain/text';
+import { useDatabase } from '../../hooks/useDatabase';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import type { ScreenProps } from '../../navigation/routes';
+import { deleteRecord, restoreRecord } from '../../services/edits';
+import { createTour, updateTour } from '../../services/tours';
+import { requestConfirmation } from '../../stores/confirmationStore';
+import { showUndoSnackbar } from '../../stores/snackbarStore';
+
+export interface TourFormData {
+  tourId: string;
+  isNew: boolean;
+  initialValues: TourFields;
+  knownTags: string[];
+}
+
+interface TourFormState {
+  form: ReturnType<typeof useFormik<TourFields>>;
+  isSaving: boolean;
+  confirmDeletion: () => Promise<void>;
+}
+
+function normalizeFields(values: TourFields): TourFields {
+  return { ...values, name: sanitizeText(values.name).trim(), notes: sanitizeText(values.notes) };
+}
+
+export function useTourForm({ tourId, isNew, initialValues }: TourFormData): TourFormState {
+  const database = useDatabase();
+  const navigation = useNavigation<ScreenProps<'TourEdit'>['navigation']>();
+
+  const saving = useWriteAction(
+    (fields: TourFields) =>
+      isNew
+        ? createTour(database, tourId, fields)
+        : updateTour(database, tourId, getChangedFields(normalizeFields(initialValues), fields)),
+    { failureMessage: 'Couldn’t save this tour. Please try again.', runsOnce: true },
+  );
+  const deletion = useWriteAction(() => deleteRecord(database, 'tours', tourId), {
+    failureMessage: 'Couldn’t delete this tour. Please try again.',
+    runsOnce: true,
+  });
+
+  const form = useFormik<TourFields>({
+    initialValues,
+    validate: (values) => getFormErrors(tourFieldsSchema, normalizeFields(values)),
+    async onSubmit(values) {
+      if (!(await saving.run(normalizeFields(values)))) return;
+      allowLeave();
+      if (isNew) navigation.replace('TourDetail', { tourId });
+      else navigation.goBack();
+    },
+  });
+  const allowLeave = useLeaveGuard(form.dirty);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this tour?',
+      message: `“${initialValues.name}” goes with its places, path and diary. You can bring it back for 90 days, from Recently deleted in Settings.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await deletion.run())) return;
+    allowLeave();
+    navigation.popTo('Tours');
+    showUndoSnackbar('Tour deleted', () => restoreRecord(database, 'tours', tourId));
+  }
+
+  return { form, isSaving: saving.isPending, confirmDeletion };
+}
