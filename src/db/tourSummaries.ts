@@ -28,19 +28,6 @@ export async function getTourSummary(
   return summary ?? null;
 }
 
-export type TourOutline = RouteOutline & { tourId: string };
-
-export async function listTourOutlines(connection: Connection): Promise<TourOutline[]> {
-  const rows = await connection.getAll<{ tourId: string; bounds: string; line: string }>(
-    'SELECT tour_id AS tourId, bounds, line FROM tour_lines JOIN live_tours ON id = tour_id',
-  );
-  return rows.map(({ tourId, bounds, line }) => ({
-    tourId,
-    bounds: JSON.parse(bounds),
-    line: JSON.parse(line),
-  }));
-}
-
 export async function markToursStale(
   transaction: Transaction,
   tourIds: readonly string[],
@@ -63,16 +50,17 @@ export async function storeTourSummary(
   tourId: string,
   legs: readonly Leg[],
 ): Promise<void> {
-  const { distanceM, placeCount, sketch, bounds, line } = summarizeRoute(legs);
+  const { distanceM, placeCount, sketch, bounds, overview, line } = summarizeRoute(legs);
   await transaction.run('INSERT OR REPLACE INTO tour_summaries VALUES (?, ?, ?, ?)', [
     tourId,
     distanceM,
     placeCount,
     sketch,
   ]);
-  await transaction.run('INSERT OR REPLACE INTO tour_lines VALUES (?, ?, ?)', [
+  await transaction.run('INSERT OR REPLACE INTO tour_lines VALUES (?, ?, ?, ?)', [
     tourId,
     JSON.stringify(bounds),
+    JSON.stringify(overview),
     JSON.stringify(line),
   ]);
   await transaction.run('DELETE FROM stale_tours WHERE tour_id = ?', [tourId]);
@@ -105,7 +93,8 @@ export async function extendTourSummary(
     [tourId],
   );
   await transaction.run(
-    `INSERT INTO tour_lines VALUES (?, ?, '[]') ON CONFLICT DO UPDATE SET bounds = excluded.bounds`,
+    `INSERT INTO tour_lines (tour_id, bounds) VALUES (?, ?)
+     ON CONFLICT DO UPDATE SET bounds = excluded.bounds`,
     [tourId, JSON.stringify(extendBounds(bounds, point))],
   );
   transaction.markChanged(LOGBOOK_TOPIC);

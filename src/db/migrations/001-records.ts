@@ -82,7 +82,8 @@ CREATE TABLE tour_summaries (
 CREATE TABLE tour_lines (
   tour_id TEXT PRIMARY KEY,
   bounds TEXT NOT NULL,
-  line TEXT NOT NULL
+  overview TEXT NOT NULL DEFAULT '[]',
+  line TEXT NOT NULL DEFAULT '[]'
 );
 
 -- Tours whose route has changed since their summary and line were derived.

@@ -8,7 +8,7 @@ import type { Tour } from '../records';
 import { getRoutePoints, type Leg } from './route';
 
 const MAX_LINE_VERTEX_COUNT = 500;
-const MAX_SKETCH_VERTEX_COUNT = 32;
+const MAX_OVERVIEW_VERTEX_COUNT = 32;
 const SKETCH_SIZE = 100;
 
 export interface RouteSummary {
@@ -22,6 +22,8 @@ export interface RouteOutline {
   bounds: Bounds | null;
   /** The simplified route, with great circles and unwrapped longitudes. */
   line: LatLon[];
+  /** `line`, simplified further for a tour that is small on the screen. */
+  overview: LatLon[];
 }
 
 export type TourSummary = Tour & RouteSummary;
@@ -31,8 +33,7 @@ export function getDrawnLine(points: readonly LatLon[]): LatLon[] {
   return unwrapLongitudes(densifyGreatCircles(points));
 }
 
-function createSketch(line: LatLon[]): string {
-  const vertices = simplifyLine(line, MAX_SKETCH_VERTEX_COUNT);
+function createSketch(vertices: LatLon[]): string {
   const bounds = getBounds(vertices);
   if (!bounds) return '';
   const min = projectPoint({ lat: bounds.north, lon: bounds.west });
@@ -49,11 +50,13 @@ export function summarizeRoute(legs: readonly Leg[]): RouteSummary & RouteOutlin
   const points = getRoutePoints(legs);
   const drawnLine = getDrawnLine(points);
   const line = simplifyLine(drawnLine, MAX_LINE_VERTEX_COUNT);
+  const overview = simplifyLine(line, MAX_OVERVIEW_VERTEX_COUNT);
   return {
     distanceM: getLineLengthM(points),
     placeCount: legs.length - 1,
-    sketch: createSketch(line),
+    sketch: createSketch(overview),
     bounds: getBounds(drawnLine),
     line,
+    overview,
   };
 }
