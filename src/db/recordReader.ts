@@ -1,5 +1,5 @@
 import type { Collection, Place, RecordByCollection, Waypoint } from '../domain/records';
-import { buildRoute, type Leg } from '../domain/route/route';
+import { buildRoute, comparePlaces, type Leg } from '../domain/route/route';
 import type { Connection, SqlValue } from './database';
 
 /**
@@ -39,12 +39,21 @@ export async function getLiveRecord<C extends Collection>(
   return record ?? null;
 }
 
+function selectTourChildren<Child>(
+  connection: Connection,
+  collection: 'places' | 'waypoints',
+  tourId: string,
+): Promise<Child[]> {
+  const query = `SELECT data FROM ${collection} WHERE tour_id = ? AND NOT deleted`;
+  return selectJson(connection, query, [tourId]);
+}
+
+export async function getTourPlaces(connection: Connection, tourId: string): Promise<Place[]> {
+  return (await selectTourChildren<Place>(connection, 'places', tourId)).sort(comparePlaces);
+}
+
 /** Ignores whether the tour itself is deleted, so that restoring it needs no new derivation. */
 export async function getRoute(connection: Connection, tourId: string): Promise<Leg[]> {
-  const selectChildren = <Child>(collection: Collection): Promise<Child[]> =>
-    selectJson(connection, `SELECT data FROM ${collection} WHERE tour_id = ? AND NOT deleted`, [
-      tourId,
-    ]);
-  const places = await selectChildren<Place>('places');
-  return buildRoute(places, await selectChildren<Waypoint>('waypoints'));
+  const places = await getTourPlaces(connection, tourId);
+  return buildRoute(places, await selectTourChildren<Waypoint>(connection, 'waypoints', tourId));
 }

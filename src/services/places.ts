@@ -1,8 +1,8 @@
-import type { Database, Transaction } from '../db/database';
+import type { Database } from '../db/database';
 import { getRecords, getRoute } from '../db/recordReader';
 import { patchRecords, storeLocalRecords, writeRecords } from '../db/recordWriter';
 import type { RecordPatches } from '../domain/changes';
-import type { Place, PlaceFields, Waypoint } from '../domain/records';
+import type { Place, PlaceFields } from '../domain/records';
 import {
   getEndInsertion,
   getLegInsertion,
@@ -10,8 +10,9 @@ import {
   type Insertion,
 } from '../domain/route/insertion';
 import { getInsertChanges, getReorderChanges } from '../domain/route/placeOrder';
-import { assignToLeg, getRoutePlaces, type Leg } from '../domain/route/route';
+import { getRoutePlaces, type Leg } from '../domain/route/route';
 import { applyPatches } from './edits';
+import { moveWaypointsToLeg } from './waypoints';
 
 /** Where a new place goes: where the recorded line passes it, at the end, or at an index. */
 export type Placement = 'proposed' | 'end' | number;
@@ -20,18 +21,6 @@ function findInsertion(legs: Leg[], fields: PlaceFields, placement: Placement): 
   if (typeof placement === 'number') return getLegInsertion(legs, placement, fields);
   const proposal = placement === 'proposed' ? proposeInsertion(legs, fields) : null;
   return proposal ?? getEndInsertion(legs);
-}
-
-/** Stores `waypoints`, in this order, as the leg of `placeId`. Returns the patches that undo it. */
-export function moveWaypointsToLeg(
-  transaction: Transaction,
-  waypoints: readonly Waypoint[],
-  placeId: string | null,
-): Promise<RecordPatches> {
-  const patches = assignToLeg(waypoints, placeId)
-    .filter((waypoint, index) => waypoint !== waypoints[index])
-    .map(({ id, afterPlaceId, seq }) => ({ id, afterPlaceId, seq }));
-  return patchRecords(transaction, { waypoints: patches });
 }
 
 /** The form chooses `id` when it opens, so saving twice stores one place. */

@@ -21,6 +21,20 @@ export function getLineLengthM(points: readonly LatLon[]): number {
   return lengthM;
 }
 
+/** Returns the distance between two points of a route, or 0 at the route's ends. */
+export function getGapM(from: LatLon | null | undefined, to: LatLon | null | undefined): number {
+  return from && to ? getDistanceM(from, to) : 0;
+}
+
+/** Returns how much longer a route becomes when `point` goes between its two neighbours. */
+export function getAddedDistanceM(
+  previous: LatLon | null | undefined,
+  point: LatLon,
+  next: LatLon | null | undefined,
+): number {
+  return getGapM(previous, point) + getGapM(point, next) - getGapM(previous, next);
+}
+
 export interface SegmentApproach {
   distanceM: number;
   /** The position of the closest point: 0 at `from`, 1 at `to`. */

@@ -1,5 +1,5 @@
 import type { LatLon } from '../geo/coordinates';
-import { getDistanceM, getSegmentApproach } from '../geo/distance';
+import { getAddedDistanceM, getDistanceM, getSegmentApproach } from '../geo/distance';
 import { UNKNOWN_INSTANT, type Place, type PlaceFields, type Waypoint } from '../records';
 import type { Leg } from './route';
 
@@ -92,6 +92,30 @@ export function getLegInsertion(legs: readonly Leg[], index: number, target: Lat
   const approaches = getLegApproaches(legs, index, target);
   if (approaches.length === 0) return { index, waypointCount: legs[index].waypoints.length };
   return toInsertion(findClosest(approaches));
+}
+
+/** Returns how close the leg at `index` comes to `target`: `Infinity` if it has no points. */
+export function getLegDistanceToM(legs: readonly Leg[], index: number, target: LatLon): number {
+  const approaches = getLegApproaches(legs, index, target);
+  if (approaches.length > 0) return findClosest(approaches).distanceM;
+  const onlyPoint = legs[index]?.place ?? legs[index]?.waypoints[0];
+  return onlyPoint ? getDistanceM(onlyPoint, target) : Infinity;
+}
+
+/** Returns the gap of the route in which a waypoint at `target` adds the least distance. */
+export function findCheapestInsertion(legs: readonly Leg[], target: LatLon): Insertion {
+  let cheapest = { addedM: Infinity, ...getEndInsertion(legs) };
+  legs.forEach(({ place, waypoints }, index) => {
+    for (let count = 0; count <= waypoints.length; count += 1) {
+      const from = waypoints[count - 1] ?? place;
+      const to = waypoints[count] ?? legs[index + 1]?.place;
+      // A path may grow at an open end, but not beyond the tour's first or last place.
+      if (waypoints.length === 0 && (!from || !to)) continue;
+      const addedM = getAddedDistanceM(from, target, to);
+      if (addedM <= cheapest.addedM) cheapest = { addedM, index, waypointCount: count };
+    }
+  });
+  return toInsertion(cheapest);
 }
 
 /** Returns where a place within 1 km of the recorded line belongs, or null for any other place. */

@@ -2,7 +2,8 @@ import type { Place } from '../records';
 
 type OrderedPlace = Pick<Place, 'id' | 'order'>;
 
-function makeIncreasing(orders: number[]): number[] {
+/** Raises each value as little as needed to exceed the one before it. */
+export function makeIncreasing(orders: number[]): number[] {
   let previous = -Infinity;
   return orders.map((order) => {
     previous = Math.max(order, previous + 1);

@@ -1,5 +1,4 @@
-import type { LatLon } from '../geo/coordinates';
-import { getDistanceM, getLineLengthM } from '../geo/distance';
+import { getGapM, getLineLengthM } from '../geo/distance';
 import type { Place, Waypoint } from '../records';
 
 /** A place and the waypoints that follow it. Only the first leg of a route has no place. */
@@ -15,7 +14,7 @@ function compareStrings(left: string, right: string): number {
   return left < right ? -1 : left > right ? 1 : 0;
 }
 
-function comparePlaces(left: Place, right: Place): number {
+export function comparePlaces(left: Place, right: Place): number {
   return left.order - right.order || compareStrings(left.id, right.id);
 }
 
@@ -32,10 +31,6 @@ function groupWaypointsByPlaceId(waypoints: readonly Waypoint[]): Map<string | n
   }
   groups.forEach((group) => group.sort(compareWaypoints));
   return groups;
-}
-
-function getGapM(from: LatLon | null | undefined, to: LatLon | null | undefined): number {
-  return from && to ? getDistanceM(from, to) : 0;
 }
 
 /** Returns the index of the stretch after which `orphans` add the least distance. */
@@ -75,6 +70,18 @@ export function buildRoute(places: readonly Place[], waypoints: readonly Waypoin
     else previousLeg.waypoints = previousLeg.waypoints.concat(stretch.waypoints);
   }
   return legs;
+}
+
+/** Finds a waypoint's leg, and its index in that leg. */
+export function locateWaypoint(
+  legs: readonly Leg[],
+  waypointId: string | null,
+): { legIndex: number; waypointIndex: number } | null {
+  for (const [legIndex, leg] of legs.entries()) {
+    const waypointIndex = leg.waypoints.findIndex((waypoint) => waypoint.id === waypointId);
+    if (waypointIndex >= 0) return { legIndex, waypointIndex };
+  }
+  return null;
 }
 
 export function getRoutePlaces(legs: readonly Leg[]): Place[] {
