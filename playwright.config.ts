@@ -1,16 +1,10 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
+import { findChromium } from './e2e/support/chromium';
 import type { DeviceOptions } from './e2e/support/fixtures';
 
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8092';
 const API_PORT = process.env.API_PORT ?? '5011';
-
-function findChromium(): string {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
-  return process.env.CHROMIUM_PATH ?? execSync(command, { encoding: 'utf8' }).trim();
-}
 
 const standardPhone = {
   viewport: { width: 390, height: 844 },
