@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const BACKGROUND_COLOR = '#0F1115';
 const GPX_TYPE_IDENTIFIER = 'com.topografix.gpx';
@@ -139,4 +140,8 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// expo-task-manager adds the background mode "fetch", which the app does not use.
+export default withInfoPlist(config, (modConfig) => {
+  modConfig.modResults.UIBackgroundModes = ['location'];
+  return modConfig;
+});

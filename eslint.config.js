@@ -39,7 +39,14 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', '**/.expo', 'ios', 'android', 'src/services/api/schema.d.ts']),
+  globalIgnores([
+    'server',
+    '**/dist',
+    '**/.expo',
+    'ios',
+    'android',
+    'src/services/api/schema.d.ts',
+  ]),
   expoConfig,
   prettierConfig,
   {
@@ -57,7 +64,10 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
-      '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
     },
   },
   {
@@ -83,7 +93,12 @@ module.exports = defineConfig([
   },
   {
     // Jest's mock factories, lazily loaded screens and benchmarks chosen at run time need require.
-    files: [...TEST_FILES, 'test/**', 'src/navigation/RootNavigator.tsx', 'bench/support/worker.ts'],
+    files: [
+      ...TEST_FILES,
+      'test/**',
+      'src/navigation/RootNavigator.tsx',
+      'bench/support/worker.ts',
+    ],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

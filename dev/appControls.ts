@@ -30,6 +30,11 @@ registerControls('Logbook', {
 
 registerControls('App', {
   restartApp: { label: 'Restart the app', run: () => window.location.reload() },
+  crashScreen: {
+    label: 'Crash a screen',
+    // TourDetail throws while rendering when it has no params.
+    run: () => navigationRef.dispatch(CommonActions.navigate('TourDetail')),
+  },
   getRouteName: { run: () => navigationRef.isReady() && navigationRef.getCurrentRoute()?.name },
   navigate: {
     run: ({ name, params }: { name: string; params?: object }) =>

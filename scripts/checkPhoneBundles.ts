@@ -16,7 +16,8 @@ function readModulePaths(platform: string): string[] {
 }
 
 // Expo has no Hermes compiler for Linux on Arm.
-const bytecodeFlags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+const bytecodeFlags =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 execFileSync('expo', ['export', '--source-maps', ...bytecodeFlags], {
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1' },

@@ -17,18 +17,20 @@ const BACKGROUND = `
 function drawMark(scale: number, colors: typeof BRAND_COLORS): string {
   return `
     <g transform="scale(${scale})" fill="none" stroke="${colors.route}">
-      <circle cx="-29" cy="-16" r="5.5" stroke-width="4.5" />
-      <path d="M-27.3-8.6C-25 2-22 21-14 21S-6-6 0-6S6 21 14 21C20.5 21 23.5 8 26-2.5"
-        stroke-width="8" stroke-linecap="round" />
-      <circle cx="29" cy="-16" r="7.5" fill="${colors.destination}" stroke="none" />
+      <circle cx="-28" cy="-10" r="5.5" stroke-width="4.5" />
+      <path d="M-28-4.5V15a9 9 0 0 0 18 0V5a9 9 0 0 1 18 0V15a9 9 0 0 0 18 0V6" stroke-width="7" />
+      <circle cx="26" cy="6" r="3.5" fill="${colors.route}" stroke="none" />
+      <path fill="${colors.destination}" stroke="none" fill-rule="evenodd"
+        d="M26-1C22-6 15.5-12 15.5-19a10.5 10.5 0 0 1 21 0C36.5-12 30-6 26-1Z
+           M22-19a4 4 0 0 0 8 0a4 4 0 0 0-8 0Z" />
     </g>`;
 }
 
 // Android masks an adaptive icon to the circle of 61% of its width.
 const IMAGES = [
   { name: 'icon', size: 1024, content: BACKGROUND + drawMark(1, BRAND_COLORS) },
-  { name: 'adaptive-icon', size: 1024, content: drawMark(0.64, BRAND_COLORS) },
-  { name: 'monochrome-icon', size: 1024, content: drawMark(0.64, WHITE) },
+  { name: 'adaptive-icon', size: 1024, content: drawMark(0.62, BRAND_COLORS) },
+  { name: 'monochrome-icon', size: 1024, content: drawMark(0.62, WHITE) },
   { name: 'splash', size: 1024, content: drawMark(1, BRAND_COLORS) },
   { name: 'notification-icon', size: 96, content: drawMark(1.25, WHITE) },
 ];

@@ -1,6 +1,6 @@
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, openApp, runControl, test } from '../support';
 
-test.use({ expectedConsoleMessage: /openDatabase failed/ });
+test.use({ expectedConsoleMessage: /openDatabase failed|tourId/ });
 
 test('the database cannot be opened', async ({ page }) => {
   // In a browser, expo-sqlite runs in a worker.
@@ -8,4 +8,11 @@ test('the database cannot be opened', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('Couldn’t open your logbook')).toBeVisible();
   await captureScreen(page, 'failure-startup');
+});
+
+test('a screen crashes', async ({ page }) => {
+  await openApp(page);
+  await runControl(page, 'crashScreen');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'failure-crash');
 });
