@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { PLACE_KIND_INFO } from '../../config/symbols';
 import { getBounds } from '../../domain/geo/bounds';
 import { roundPosition, type LatLon } from '../../domain/geo/coordinates';
+import { ROUTE_CLUSTER_RADIUS } from '../../domain/map/clusters';
 import { fitBounds } from '../../domain/map/fit';
 import type { MapFrame, Padding, Viewport } from '../../domain/map/viewport';
 import type { Place, Tour } from '../../domain/records';
@@ -22,8 +23,6 @@ import { MapSurface } from './MapSurface';
 import { NO_PADDING, useMapCamera } from './useMapCamera';
 import { usePlaceMarkers } from './usePlaceMarkers';
 import { useRouteLines, useWaypointDots } from './useRouteOverlays';
-
-const CLUSTER_RADIUS = 28;
 
 export interface RouteMapHandle {
   fitRoute(): void;
@@ -63,7 +62,7 @@ export function RouteMap({ ref, tour, legs, padding = NO_PADDING, ...props }: Ro
   const { markers, listedPlaces, closeList } = usePlaceMarkers({
     camera,
     places,
-    clusterRadius: CLUSTER_RADIUS,
+    clusterRadius: ROUTE_CLUSTER_RADIUS,
     selectedPlace: places.find(({ id }) => id === props.selectedPlaceId),
     describeGroup: ({ firstPlace }) => ({ ...firstPlace, color: getColor(firstPlace) }),
     onPlacePress: (place) => props.onPlacePress?.(place),

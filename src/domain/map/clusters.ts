@@ -28,6 +28,10 @@ export interface PlaceIndex<Item extends MapPlace> {
   clusters: Supercluster<GroupProperties, GroupProperties>;
 }
 
+/** The distances, in points, within which markers merge. */
+export const ROUTE_CLUSTER_RADIUS = 28;
+export const LOGBOOK_CLUSTER_RADIUS = 48;
+
 /** Places that overlap at this zoom are a few meters apart, so they are listed instead. */
 const MAX_EXPANSION_ZOOM = 18;
 /** One of the 150 markers that a map draws is kept for the selected place. */
@@ -35,7 +39,6 @@ const MAX_GROUP_COUNT = 149;
 /** Clustering goes on above the highest zoom, so that no two markers ever coincide. */
 const MAX_CLUSTER_ZOOM = 20;
 
-/** `radius` is the distance, in points, within which markers merge. */
 export function indexPlaces<Item extends MapPlace>(
   places: readonly Item[],
   radius: number,

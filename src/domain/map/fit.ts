@@ -3,6 +3,7 @@ import { wrapLongitude, type LatLon } from '../geo/coordinates';
 import { projectPoint, unprojectPoint } from '../geo/mercator';
 import {
   clampZoom,
+  getMetersPerPoint,
   getWorldSize,
   MIN_ZOOM,
   TILE_SIZE,
@@ -89,4 +90,11 @@ export function fitCluster(
 ): Camera {
   const { center, zoom } = fitBounds(positions.reduce<Bounds | null>(extendBounds, null), viewport);
   return { center, zoom: clampZoom(Math.max(zoom, expansionZoom, viewport.camera.zoom + 1)) };
+}
+
+/** Returns the camera at which `spanM` around `center` take up `width` points. */
+export function fitWidth({ lat, lon }: LatLon, spanM: number, width: number): Camera {
+  const center = { lat, lon };
+  const zoom = Math.log2((getMetersPerPoint({ center, zoom: 0 }) * width) / spanM);
+  return { center, zoom: clampZoom(zoom) };
 }

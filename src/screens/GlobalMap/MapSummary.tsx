@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { Skeleton } from '../../components/Skeleton';
+import { StatRow } from '../../components/StatRow';
+import { spacing } from '../../config/theme';
+import type { TourSummary } from '../../domain/route/summary';
+import { formatDistanceValue, formatNumber, pluralizeNoun } from '../../format/numbers';
+import type { FilteredTours } from '../../hooks/useFilteredTours';
+import { clearFilter } from '../../stores/filterStore';
+import { useSettingsStore } from '../../stores/settingsStore';
+
+interface MapSummaryProps {
+  status: FilteredTours['status'];
+  tours: TourSummary[];
+  isLogbookEmpty: boolean;
+  hasRoutes: boolean;
+  onRetry: () => void;
+}
+
+function Totals({ tours }: { tours: TourSummary[] }) {
+  const unit = useSettingsStore((settings) => settings.unit);
+  const placeCount = tours.reduce((sum, tour) => sum + tour.placeCount, 0);
+  const distanceM = tours.reduce((sum, tour) => sum + tour.distanceM, 0);
+  return (
+    <StatRow
+      style={styles.totals}
+      stats={[
+        { value: formatNumber(tours.length), label: pluralizeNoun(tours.length, 'tour') },
+        { value: formatNumber(placeCount), label: pluralizeNoun(placeCount, 'place') },
+        { value: formatDistanceValue(distanceM, unit), label: unit },
+      ]}
+    />
+  );
+}
+
+/** The totals of the tours on the map, or the reason why there are none. */
+export function MapSummary({ status, tours, isLogbookEmpty, hasRoutes, onRetry }: MapSummaryProps) {
+  const navigation = useNavigation();
+  const [firstTour] = tours;
+
+  if (status === 'pending') {
+    return (
+      <View style={styles.totals}>
+        <Skeleton height={44} />
+      </View>
+    );
+  }
+  if (status === 'error') {
+    return <ErrorState isCompact title="Couldn’t load your map" onRetry={onRetry} />;
+  }
+  if (isLogbookEmpty) {
+    return (
+      <EmptyState
+        isCompact
+        icon="earth"
+        title="No tours yet"
+        message="Every tour you log appears here, in its own colour."
+      >
+        <Button label="New tour" icon="plus" onPress={() => navigation.navigate('TourEdit')} />
+      </EmptyState>
+    );
+  }
+  if (!firstTour) {
+    return (
+      <EmptyState
+        isCompact
+        icon="filter-outline"
+        title="No tours match"
+        message="Clear the filter to see all your tours again."
+      >
+        <Button label="Clear filter" variant="secondary" onPress={clearFilter} />
+      </EmptyState>
+    );
+  }
+  if (!hasRoutes) {
+    return (
+      <EmptyState
+        isCompact
+        icon="map-marker-plus"
+        title="No places yet"
+        message={`Add a place to “${firstTour.name}” to put it on the map.`}
+      >
+        <Button
+          label="Open tour"
+          onPress={() => navigation.navigate('TourDetail', { tourId: firstTour.id })}
+        />
+      </EmptyState>
+    );
+  }
+  return <Totals tours={tours} />;
+}
+
+const styles = StyleSheet.create({
+  totals: { paddingVertical: 15, paddingHorizontal: spacing.md },
+});
