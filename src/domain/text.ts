@@ -1,10 +1,10 @@
-// With the `u` flag a surrogate pair is one code point, so the range matches lone surrogates only.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// No `u` flag: Babel rewrites such a pattern into one that also consumes the preceding character.
+const PAIRS_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 /** Removes NUL and lone surrogates, which neither UTF-8 nor PostgreSQL can store. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '');
+  return text.replace(PAIRS_OR_UNSTORABLE, '$1');
 }
 
 export function countCodePoints(text: string): number {
