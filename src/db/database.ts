@@ -19,6 +19,7 @@ export interface Connection {
 export interface Transaction extends Connection {
   /** Names something that this transaction changed; subscribers learn of it after the commit. */
   markChanged(topic: string): void;
+  hasChanged(topic: string): boolean;
 }
 
 export type ChangeListener = (topics: ReadonlySet<string>) => void;
@@ -79,7 +80,11 @@ export async function openDatabase(driver: SqliteDriver): Promise<Database> {
     getAll: (sql, parameters) => mutex.runExclusive(() => connection.getAll(sql, parameters)),
     async runTransaction(work) {
       const topics = new Set<string>();
-      const transaction = { ...connection, markChanged: (topic: string) => void topics.add(topic) };
+      const transaction: Transaction = {
+        ...connection,
+        markChanged: (topic) => void topics.add(topic),
+        hasChanged: (topic) => topics.has(topic),
+      };
       const result = await mutex.runExclusive(() => runAtomically(driver, () => work(transaction)));
       if (topics.size > 0) listeners.forEach((listener) => listener(topics));
       return result;

@@ -5,7 +5,7 @@ import type { Database, Transaction } from './database';
 import { getRecords } from './recordReader';
 import { updateSearchIndex } from './searchIndex';
 import { LOGBOOK_TOPIC, OUTBOX_TOPIC } from './topics';
-import { markToursStale, refreshStaleTours } from './tourSummaries';
+import { markToursStale, refreshChangedTours } from './tourSummaries';
 
 const BATCH_SIZE = 2000;
 
@@ -16,7 +16,7 @@ export function writeRecords<Result>(
 ): Promise<Result> {
   return database.runTransaction(async (transaction) => {
     const result = await work(transaction);
-    await refreshStaleTours(transaction);
+    await refreshChangedTours(transaction);
     return result;
   });
 }

@@ -71,8 +71,11 @@ export async function refreshTour(transaction: Transaction, tourId: string): Pro
   await storeTourSummary(transaction, tourId, await getRoute(transaction, tourId));
 }
 
-export async function refreshStaleTours(transaction: Transaction): Promise<void> {
-  for (const tourId of await listStaleTourIds(transaction)) await refreshTour(transaction, tourId);
+/** Leaves other stale tours to the sync or recording that changed them, so that a save is quick. */
+export async function refreshChangedTours(transaction: Transaction): Promise<void> {
+  for (const tourId of await listStaleTourIds(transaction)) {
+    if (transaction.hasChanged(getRouteTopic(tourId))) await refreshTour(transaction, tourId);
+  }
 }
 
 /** Accounts for one more point of a route without reading it. The line stays as it was. */

@@ -1,7 +1,7 @@
 import type { Database, Transaction } from '../../db/database';
 import { clearRecording, getRecording, listStoredFixes, saveRecording } from '../../db/recording';
 import { getLiveRecord, getRoute } from '../../db/recordReader';
-import { writeRecords } from '../../db/recordWriter';
+import { refreshTour } from '../../db/tourSummaries';
 import type { LocationDevice } from '../../device/location';
 import type { Fix, RecordingDetail } from '../../domain/recording/fix';
 import { createFilterState, getFinalFix } from '../../domain/recording/fixFilter';
@@ -34,6 +34,7 @@ async function finishPath(
     const isChanged = waypoints.some((point, offset) => point !== legs[index]?.waypoints[offset]);
     if (isChanged) await moveWaypointsToLeg(transaction, waypoints, place?.id ?? null);
   }
+  await refreshTour(transaction, recording.tourId);
 }
 
 /** Ends the recording. With a `status`, it stays stored as a notice for the user. */
@@ -42,7 +43,7 @@ export async function stopRecording(
   status?: Exclude<Recording['status'], 'active'>,
 ): Promise<void> {
   await location.stopUpdates();
-  await writeRecords(database, async (transaction) => {
+  await database.runTransaction(async (transaction) => {
     const recording = await getRecording(transaction);
     if (!recording) return;
     if (recording.status === 'active') await finishPath(transaction, recording, createId);
