@@ -19,7 +19,23 @@ const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
 const INSTANT_PATTERN = /^(?!0000)\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
-function isInstant(value: string): boolean {
+export function isUuid(value: string): boolean {
+  return UUID_PATTERN.test(value);
+}
+
+export function isLatitude(value: number): boolean {
+  return Math.abs(value) <= 90;
+}
+
+export function isLongitude(value: number): boolean {
+  return Math.abs(value) <= 180;
+}
+
+export function isSortKey(value: number): boolean {
+  return Number.isInteger(value) && value >= -MAX_INTEGER - 1 && value <= MAX_INTEGER;
+}
+
+export function isInstant(value: string): boolean {
   // Date.parse rolls 30 February over into March, which the round trip reveals.
   return INSTANT_PATTERN.test(value) && new Date(value).toJSON() === value;
 }
@@ -52,22 +68,16 @@ function defineChoice(label: string, choices: readonly string[]): StringSchema<s
   return defineString(message, (value) => choices.includes(value));
 }
 
-const id = defineString('An id must be a UUID.', (value) => UUID_PATTERN.test(value));
+const id = defineString('An id must be a UUID.', isUuid);
 const date = defineString('A date must be a real day, such as 2024-12-03.', isCalendarDate);
 const flag = boolean().typeError('It must be true or false.').required('It must be true or false.');
 const notes = defineText('Notes', LIMITS.notes);
 const symbol = defineText('A symbol', LIMITS.symbol).required('Choose a symbol.');
-const lat = defineNumber('Latitude must be between −90 and 90.', (value) => Math.abs(value) <= 90);
+const lat = defineNumber('Latitude must be between −90 and 90.', isLatitude);
 
-const lon = defineNumber(
-  'Longitude must be between −180 and 180.',
-  (value) => Math.abs(value) <= 180,
-);
+const lon = defineNumber('Longitude must be between −180 and 180.', isLongitude);
 
-const sortKey = defineNumber(
-  'It must be a whole number, at most 2,147,483,647.',
-  (value) => Number.isInteger(value) && value >= -MAX_INTEGER - 1 && value <= MAX_INTEGER,
-);
+const sortKey = defineNumber('It must be a whole number, at most 2,147,483,647.', isSortKey);
 
 const color = defineString('A colour must be a hex value, such as #22D3EE.', (value) =>
   COLOR_PATTERN.test(value),
