@@ -9,6 +9,14 @@ export interface Totals {
   placeCount: number;
 }
 
+interface TourStats {
+  totals: Totals;
+  /** The latest year comes first, and undated tours last. */
+  years: TourGroup<number | null>[];
+  types: TourGroup<TourType>[];
+  longestTour: TourSummary | null;
+}
+
 export interface TourGroup<Key> {
   key: Key;
   tours: TourSummary[];
@@ -51,7 +59,7 @@ export function groupToursByYear(tours: readonly TourSummary[]): TourGroup<numbe
 }
 
 /** The type with the greatest distance comes first. */
-export function groupToursByType(tours: readonly TourSummary[]): TourGroup<TourType>[] {
+function groupToursByType(tours: readonly TourSummary[]): TourGroup<TourType>[] {
   return groupTours(tours, (tour) => tour.type).sort(
     (a, b) =>
       b.totals.distanceM - a.totals.distanceM ||
@@ -60,9 +68,18 @@ export function groupToursByType(tours: readonly TourSummary[]): TourGroup<TourT
 }
 
 /** Returns null if no tour has a distance. */
-export function findLongestTour(tours: readonly TourSummary[]): TourSummary | null {
+function findLongestTour(tours: readonly TourSummary[]): TourSummary | null {
   return tours.reduce<TourSummary | null>(
     (longest, tour) => (tour.distanceM > (longest?.distanceM ?? 0) ? tour : longest),
     null,
   );
+}
+
+export function computeTourStats(tours: readonly TourSummary[]): TourStats {
+  return {
+    totals: sumTours(tours),
+    years: groupToursByYear(tours).sort((a, b) => (b.key ?? -1) - (a.key ?? -1)),
+    types: groupToursByType(tours),
+    longestTour: findLongestTour(tours),
+  };
 }

@@ -1,0 +1,67 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { StatRow } from '../../components/StatRow';
+import { Text } from '../../components/Text';
+import { colors, radii, spacing } from '../../config/theme';
+import type { Totals } from '../../domain/stats/totals';
+import { formatDistanceValue, formatNumber, pluralizeNoun } from '../../format/numbers';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { describeDistance } from './statsText';
+
+interface TotalsCardProps {
+  totals: Totals;
+  /** Undefined until the countries are counted. */
+  countryCount: number | undefined;
+}
+
+function createStat(count: number | undefined, singular: string, plural?: string) {
+  return {
+    value: count === undefined ? '…' : formatNumber(count),
+    label: pluralizeNoun(count ?? 0, singular, plural),
+  };
+}
+
+export function TotalsCard({ totals, countryCount }: TotalsCardProps) {
+  const unit = useSettingsStore((settings) => settings.unit);
+  return (
+    <LinearGradient
+      colors={[colors.heroStart, colors.heroEnd]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.card}
+    >
+      <View style={styles.distance}>
+        <Text testID="total-distance" variant="display" numberOfLines={1} adjustsFontSizeToFit>
+          {formatDistanceValue(totals.distanceM, unit)}
+          <Text variant="section" color={colors.textSecondary} style={styles.unit}>
+            {` ${unit}`}
+          </Text>
+        </Text>
+        <Text variant="metadata">{describeDistance(totals.distanceM)}</Text>
+      </View>
+      <StatRow
+        stats={[
+          createStat(totals.tourCount, 'tour'),
+          createStat(totals.dayCount, 'day'),
+          createStat(totals.placeCount, 'place'),
+          createStat(countryCount, 'country', 'countries'),
+        ]}
+      />
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+  },
+  distance: { paddingHorizontal: 10 },
+  // A nested line height would replace that of the whole line on a phone.
+  unit: { letterSpacing: 0, lineHeight: undefined },
+});

@@ -1,0 +1,79 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Touchable } from '../../components/Touchable';
+import { sizes, spacing } from '../../config/theme';
+import type { TourGroup } from '../../domain/stats/totals';
+import { buildYearSeries } from '../../domain/stats/yearSeries';
+import { formatDistance } from '../../format/numbers';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { YearBars } from './YearBars';
+
+const CARD_PADDING = spacing.sm;
+const CARD_BORDER_WIDTH = 1;
+const MIN_COLUMN_WIDTH = sizes.touchTarget + spacing.xs;
+
+interface YearChartProps {
+  years: TourGroup<number | null>[];
+  onYearPress: (group: TourGroup<number>) => void;
+}
+
+/** Columns that do not fit are sized to leave half of one in view, which invites scrolling. */
+function getColumnWidth(availableWidth: number, columnCount: number): number {
+  const fittingCount = availableWidth / MIN_COLUMN_WIDTH;
+  const visibleCount =
+    columnCount <= fittingCount ? columnCount : Math.floor(fittingCount - 0.5) + 0.5;
+  return availableWidth / visibleCount;
+}
+
+export function YearChart({ years, onYearPress }: YearChartProps) {
+  const unit = useSettingsStore((settings) => settings.unit);
+  const scrollRef = useRef<ScrollView>(null);
+  const availableWidth =
+    useWindowDimensions().width - 2 * (spacing.gutter + CARD_BORDER_WIDTH + CARD_PADDING);
+  const columns = buildYearSeries(years);
+  if (!columns.some((column) => column.group?.totals.distanceM)) return null;
+  const columnWidth = getColumnWidth(availableWidth, columns.length);
+
+  return (
+    <>
+      <SectionHeading title="Distance per year" detail={unit} />
+      <Card style={styles.card}>
+        <ScrollView
+          ref={scrollRef}
+          testID="year-chart"
+          horizontal
+          indicatorStyle="white"
+          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        >
+          <View>
+            <YearBars columns={columns} columnWidth={columnWidth} unit={unit} />
+            {/* The library's bars have no accessible name, and a low one is too small to tap. */}
+            <View style={styles.targets}>
+              {columns.map(({ group }, index) =>
+                group ? (
+                  <Touchable
+                    key={index}
+                    aria-label={`${group.key}: ${formatDistance(group.totals.distanceM, unit)}`}
+                    hasHaptic
+                    onPress={() => onYearPress(group)}
+                    style={{ width: columnWidth }}
+                  />
+                ) : (
+                  <View key={index} style={{ width: columnWidth }} />
+                ),
+              )}
+            </View>
+          </View>
+        </ScrollView>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: CARD_PADDING, borderWidth: CARD_BORDER_WIDTH },
+  targets: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
+});
