@@ -1,3 +1,4 @@
+from pydantic_core import to_json
 from sqlalchemy import URL, Engine, MetaData, create_engine, make_url
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -16,6 +17,8 @@ def create_database_engine(database_url: str | URL) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # Writes pydantic models straight to UTF-8, with their field names as keys.
+        json_serializer=lambda value: to_json(value, by_alias=False),
         pool_pre_ping=True,
         hide_parameters=True,
     )

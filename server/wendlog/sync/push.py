@@ -1,23 +1,19 @@
 from datetime import datetime
 
-from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     Connection,
     DateTime,
     Insert,
-    Interval,
     Table,
-    Text,
     bindparam,
-    cast,
     column,
     func,
     literal,
     select,
     update,
 )
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import INTERVAL, insert
 
 from wendlog.auth.models import sessions
 from wendlog.auth.sessions import Session, create_unauthorized_error
@@ -49,7 +45,7 @@ def apply_push(connection: Connection, session: Session, push: PushRequest) -> d
             parameters = {
                 "owner_id": session.user_id,
                 "start_cursor": latest_cursor - len(records) * CURSOR_STEP,
-                "records": to_json(records, by_alias=False).decode(),
+                "records": records,
             }
             connection.execute(upsert, parameters)
 
@@ -65,11 +61,11 @@ def _build_upsert(table: Table) -> Insert:
     """Build the statement that writes a JSON array of records, each with its own cursor."""
     record_columns = get_record_columns(table)
     records = (
-        func.json_to_recordset(cast(bindparam("records", type_=Text), JSON))
+        func.json_to_recordset(bindparam("records", type_=JSON))
         .table_valued(*(column(field.name, field.type) for field in record_columns))
         .render_derived(with_types=True)
     )
-    offset = literal(CURSOR_STEP, Interval) * func.row_number().over()
+    offset = literal(CURSOR_STEP, INTERVAL) * func.row_number().over()
     changed_at = bindparam("start_cursor", type_=DateTime(timezone=True)) + offset
     statement = insert(table).from_select(
         [table.c.user_id, table.c.changed_at, *record_columns],
