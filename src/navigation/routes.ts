@@ -9,7 +9,6 @@ export type RootStackParamList = {
     tourId: string;
     placeId?: string;
     position?: { lat: number; lon: number };
-    poiName?: string;
     insertIndex?: number;
   };
   PlaceDetail: { placeId: string };

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { getLegibleColor } from '../../config/colorMath';
+import { PLACE_KIND_INFO } from '../../config/symbols';
+import { spacing } from '../../config/theme';
+import type { Place, Tour } from '../../domain/records';
+import { formatPosition } from '../../format/places';
+import type { ScreenProps } from '../../navigation/routes';
+
+const LINK_HIT_SLOP = 13;
+
+export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
+  const navigation = useNavigation<ScreenProps<'PlaceDetail'>['navigation']>();
+
+  function openTour(): void {
+    const isAboveTour = navigation.getState().routes.at(-2)?.name === 'TourDetail';
+    if (isAboveTour) navigation.goBack();
+    else navigation.push('TourDetail', { tourId: tour.id });
+  }
+
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="headline">
+        {place.name}
+      </Text>
+      <Row gap={spacing.xs} isWrapping>
+        <Text variant="metadata">{PLACE_KIND_INFO[place.kind].label} ·</Text>
+        <Touchable role="link" hitSlop={LINK_HIT_SLOP} style={styles.link} onPress={openTour}>
+          <Text variant="metadata" color={getLegibleColor(tour.color)} numberOfLines={1}>
+            {tour.name}
+          </Text>
+        </Touchable>
+        <Text variant="metadata">· {formatPosition(place)}</Text>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  link: { maxWidth: '65%' },
+});

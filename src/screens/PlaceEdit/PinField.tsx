@@ -1,0 +1,65 @@
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { PinMap } from '../../components/map/PinMap';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { colors, radii, spacing } from '../../config/theme';
+import type { LatLon } from '../../domain/geo/coordinates';
+import type { Tour } from '../../domain/records';
+import type { Leg } from '../../domain/route/route';
+import { useCurrentPosition } from '../../hooks/useCurrentPosition';
+
+const MAP_HEIGHT = 190;
+
+interface PinFieldProps {
+  tour: Tour;
+  legs: Leg[];
+  position: LatLon | null;
+  color: string;
+  symbol: string;
+  onPositionChange: (position: LatLon, poiName: string | null) => void;
+}
+
+export function PinField(props: PinFieldProps) {
+  const { isLocating, locatePosition } = useCurrentPosition();
+
+  async function moveToCurrentPosition(): Promise<void> {
+    Keyboard.dismiss();
+    const position = await locatePosition();
+    if (position) props.onPositionChange(position, null);
+  }
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.map}>
+        <PinMap {...props} />
+      </View>
+      <Row gap={0}>
+        <Text variant="metadata" style={styles.hint}>
+          {props.position ? 'Tap the map to move the pin' : 'Tap the map to set the pin'}
+        </Text>
+        <Button
+          label="My location"
+          icon="crosshairs-gps"
+          variant="text"
+          isCompact
+          isLoading={isLocating}
+          onPress={() => void moveToCurrentPosition()}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  map: { height: MAP_HEIGHT },
+  hint: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { applyAlpha, getLegibleColor } from '../../config/colorMath';
+import { colors, sizes, spacing } from '../../config/theme';
+import { formatDistance } from '../../format/numbers';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { TILE_SIZE } from './placeListMetrics';
+
+interface LegRowProps {
+  distanceM: number;
+  color: string;
+  height: number;
+  /** Completes the button's accessible name, such as "after Vík". */
+  positionLabel: string;
+  onAddPlace: () => void;
+}
+
+export function LegRow({ distanceM, color, height, positionLabel, onAddPlace }: LegRowProps) {
+  const unit = useSettingsStore((settings) => settings.unit);
+  const lineColor = applyAlpha(getLegibleColor(color), 0.45);
+  const verticalSlop = Math.max(0, (sizes.touchTarget - height) / 2);
+  return (
+    <Row style={[styles.row, { height }]}>
+      <View style={styles.lineColumn}>
+        <View style={[styles.line, { backgroundColor: lineColor }]} />
+      </View>
+      <Text variant="caption" numberOfLines={1}>
+        {formatDistance(distanceM, unit)}
+      </Text>
+      <Touchable
+        aria-label={`Add a place here, ${positionLabel}`}
+        hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
+        onPress={() => onAddPlace()}
+        style={styles.button}
+      >
+        <Icon name="plus" size={14} color={colors.primary} />
+        <Text variant="caption" numberOfLines={1} style={styles.buttonLabel}>
+          Add a place here
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.gutter, paddingRight: spacing.gutter + sizes.touchTarget },
+  lineColumn: { width: TILE_SIZE, alignSelf: 'stretch', alignItems: 'center' },
+  line: { flex: 1, width: 2, borderRadius: 1 },
+  button: {
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginLeft: 'auto',
+  },
+  buttonLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import DraggableFlatList, {
+  type DraggableFlatListProps,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+
+import { playHaptic } from '../../components/haptics';
+import { spacing } from '../../config/theme';
+import type { Place, Tour } from '../../domain/records';
+import type { Leg } from '../../domain/route/route';
+import { LegRow } from './LegRow';
+import { DRAG_HANDLE_WIDTH, getRowHeights } from './placeListMetrics';
+import { PlaceRow } from './PlaceRow';
+import { usePlaceOrder, type PlaceItem } from './usePlaceOrder';
+
+/** Limits the list's pan gesture to the column of handles, so that the rest scrolls natively. */
+const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + spacing.md };
+const DRAG_ACTIVATION_DISTANCE = 5;
+
+type DragState = Parameters<NonNullable<DraggableFlatListProps<PlaceItem>['onAnimValInit']>>[0];
+
+export interface PlaceSelection {
+  placeId: string;
+  source: 'map' | 'list';
+}
+
+interface PlaceListProps {
+  tour: Tour;
+  legs: Leg[];
+  selection: PlaceSelection | null;
+  onPlacePress: (place: Place, isSelected: boolean) => void;
+}
+
+export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProps) {
+  const navigation = useNavigation();
+  const listRef = useRef<FlatList<PlaceItem>>(null);
+  const dragState = useRef<DragState>(null);
+  const { items, leadingDistanceM, movePlace } = usePlaceOrder(legs);
+
+  const { placeHeight, legHeight } = getRowHeights(useWindowDimensions().fontScale);
+  const itemHeight = placeHeight + legHeight;
+  const headerHeight = leadingDistanceM === null ? 0 : legHeight;
+  const getItemOffset = (index: number): number => headerHeight + index * itemHeight;
+
+  const scrollToPlace = useEffectEvent((placeId: string) => {
+    const item = items.find(({ place }) => place.id === placeId);
+    if (item) listRef.current?.scrollToOffset({ offset: getItemOffset(item.index) });
+  });
+  useEffect(() => {
+    if (selection?.source === 'map') scrollToPlace(selection.placeId);
+  }, [selection]);
+
+  function renderLeg(distanceM: number | null, insertIndex: number, positionLabel: string) {
+    return distanceM === null ? null : (
+      <LegRow
+        distanceM={distanceM}
+        color={tour.color}
+        height={legHeight}
+        positionLabel={positionLabel}
+        onAddPlace={() => navigation.navigate('PlaceEdit', { tourId: tour.id, insertIndex })}
+      />
+    );
+  }
+
+  function handleDragBegin(): void {
+    // The list keeps the distance of an earlier swipe, and would not end a drag that never moves.
+    dragState.current?.touchTranslate.set(0);
+    playHaptic('light');
+  }
+
+  function renderItem({ item, drag, isActive }: RenderItemParams<PlaceItem>) {
+    const { place, index, legDistanceM } = item;
+    return (
+      <View style={{ height: itemHeight }}>
+        <PlaceRow
+          place={place}
+          index={index}
+          placeCount={items.length}
+          tourColor={tour.color}
+          height={placeHeight}
+          isSelected={place.id === selection?.placeId}
+          isDragging={isActive}
+          onPress={onPlacePress}
+          onDragStart={drag}
+          onMove={movePlace}
+        />
+        {!isActive && renderLeg(legDistanceM, index + 1, `after ${place.name}`)}
+      </View>
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      ref={listRef}
+      testID="place-list"
+      data={items}
+      keyExtractor={({ place }) => place.id}
+      renderItem={renderItem}
+      getItemLayout={(_, index) => ({ index, length: itemHeight, offset: getItemOffset(index) })}
+      ListHeaderComponent={renderLeg(leadingDistanceM, 0, 'before the first place')}
+      windowSize={7}
+      containerStyle={styles.container}
+      dragHitSlop={DRAG_AREA}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onAnimValInit={(values) => (dragState.current = values)}
+      onDragBegin={handleDragBegin}
+      onPlaceholderIndexChange={() => playHaptic('light')}
+      onDragEnd={({ from, to }) => {
+        if (from !== to) void movePlace(from, to);
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

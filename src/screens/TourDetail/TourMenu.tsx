@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { IconButton } from '../../components/IconButton';
+import { ActionSheet, OptionSheet, type SheetAction } from '../../components/OptionSheet';
+import { MAP_STYLE_LABELS, MAP_STYLES } from '../../config/settings';
+import type { Tour } from '../../domain/records';
+import { formatDateRange } from '../../format/dates';
+import { useDeleteTour } from '../../hooks/useDeleteTour';
+import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
+import { ShareTourSheet } from '../Share/ShareTourSheet';
+
+export function TourMenu({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }) {
+  const navigation = useNavigation();
+  const deleteTour = useDeleteTour();
+  const mapStyle = useSettingsStore((settings) => settings.mapStyle);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'mapStyle' | 'qr' | 'file' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const tourId = tour.id;
+
+  const actions: SheetAction[] = [
+    {
+      title: 'Edit tour',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('TourEdit', { tourId }),
+    },
+    { title: 'Share by QR', icon: 'qrcode', onPress: () => setOpenSheet('qr') },
+    { title: 'Export as file', icon: 'tray-arrow-up', onPress: () => setOpenSheet('file') },
+    {
+      title: 'Correct the path',
+      subtitle: hasRoute ? undefined : 'Add a place or record a path first',
+      icon: 'vector-polyline-edit',
+      isDisabled: !hasRoute,
+      onPress: () => navigation.navigate('PathEdit', { tourId }),
+    },
+    {
+      title: 'Map style',
+      subtitle: MAP_STYLE_LABELS[mapStyle],
+      icon: 'layers-outline',
+      onPress: () => setOpenSheet('mapStyle'),
+    },
+    {
+      title: 'Delete tour',
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => void deleteTour(tour),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label="Tour menu"
+        variant="glass"
+        onPress={() => setOpenSheet('menu')}
+      />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={tour.name}
+        subtitle={formatDateRange(tour.startDate, tour.endDate)}
+        actions={actions}
+      />
+      <OptionSheet
+        isOpen={openSheet === 'mapStyle'}
+        onClose={closeSheet}
+        title="Map style"
+        options={MAP_STYLES.map((value) => ({ value, label: MAP_STYLE_LABELS[value] }))}
+        value={mapStyle}
+        onChange={(value) => updateSettings({ mapStyle: value })}
+      />
+      <ShareTourSheet
+        tourId={tourId}
+        mode={openSheet === 'qr' || openSheet === 'file' ? openSheet : null}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

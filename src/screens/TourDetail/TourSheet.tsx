@@ -1,0 +1,90 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, useContext, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { colors, motion, radii, spacing } from '../../config/theme';
+import { SHEET_INDEX, type SheetLayout } from './useSheetLayout';
+
+const HeaderContext = createContext<ReactNode>(null);
+
+/** BottomSheet takes its handle as a component type, which would remount if it were a closure. */
+function SheetHandle() {
+  return useContext(HeaderContext);
+}
+
+interface TourSheetProps {
+  layout: SheetLayout;
+  /** Stays visible when the sheet is collapsed. */
+  header: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * Only the header drags the sheet. DraggableFlatList has a pan gesture of its own, which cannot be
+ * related to the sheet's, so the two are given separate areas.
+ */
+export function TourSheet({ layout, header, children }: TourSheetProps) {
+  const { containerHeight, heights, index, setIndex } = layout;
+  const [collapsedHeight, halfHeight] = heights;
+  const sheetTop = useSharedValue(containerHeight - halfHeight);
+  // The sheet lays its content out for the highest index, which would leave a list's end off screen.
+  const visibleAreaStyle = useAnimatedStyle(() => ({
+    height: Math.max(0, containerHeight - sheetTop.get() - collapsedHeight),
+  }));
+  const isExpanded = index === SHEET_INDEX.expanded;
+
+  const handle = (
+    <View
+      style={styles.header}
+      onLayout={layout.onHeaderLayout}
+    >
+      <Pressable
+        role="button"
+        aria-label={isExpanded ? 'Show the map' : 'Expand the panel'}
+        hitSlop={spacing.md}
+        onPress={() => setIndex(isExpanded ? SHEET_INDEX.half : index + 1)}
+        style={styles.grabberTarget}
+      >
+        <View style={styles.grabber} />
+      </Pressable>
+      {header}
+    </View>
+  );
+
+  return (
+    <HeaderContext value={handle}>
+      <BottomSheet
+        index={index}
+        snapPoints={heights}
+        animatedPosition={sheetTop}
+        animationConfigs={motion.sheetSpring}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        activeOffsetY={[-spacing.sm, spacing.sm]}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        // The defaults make the whole sheet one element, which hides its rows from a screen reader.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={styles.sheet}
+        onChange={setIndex}
+      >
+        <Animated.View style={visibleAreaStyle}>{children}</Animated.View>
+      </BottomSheet>
+    </HeaderContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  grabberTarget: { alignSelf: 'center', paddingHorizontal: spacing.xxl, paddingVertical: 10 },
+  grabber: { width: 40, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
+});

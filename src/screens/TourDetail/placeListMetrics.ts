@@ -1,0 +1,16 @@
+import { sizes, spacing, typography } from '../../config/theme';
+
+export const TILE_SIZE = 42;
+export const DRAG_HANDLE_WIDTH = sizes.touchTarget;
+
+const MAX_FONT_SCALE = 2;
+
+/** Rows have fixed heights, so that the list can scroll to a place that it has not yet rendered. */
+export function getRowHeights(fontScale: number): { placeHeight: number; legHeight: number } {
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  const textHeight = (typography.row.lineHeight + typography.metadata.lineHeight) * scale;
+  return {
+    placeHeight: Math.ceil(Math.max(TILE_SIZE, textHeight)) + spacing.md,
+    legHeight: Math.ceil(typography.caption.lineHeight * Math.max(1, scale)) + spacing.sm,
+  };
+}
