@@ -41,7 +41,11 @@ function FallbackContent({ recordName, queries }: RecordFallbackProps) {
 }
 
 /** Stands in for the screen of a record that is loading, failed to load or has been deleted. */
-export function RecordFallback({ recordName, queries, ...header }: RecordFallbackProps & ScreenHeaderProps) {
+export function RecordFallback({
+  recordName,
+  queries,
+  ...header
+}: RecordFallbackProps & ScreenHeaderProps) {
   return (
     <Screen {...header}>
       <FallbackContent recordName={recordName} queries={queries} />

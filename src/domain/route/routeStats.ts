@@ -28,7 +28,8 @@ export function findLongestLeg(legs: readonly Leg[]): LongestLeg | null {
   for (const [index, distanceM] of getLegDistancesM(legs).entries()) {
     const from = legs[index]?.place;
     const to = legs[index + 1]?.place;
-    if (from && to && (!longest || distanceM > longest.distanceM)) longest = { from, to, distanceM };
+    if (from && to && (!longest || distanceM > longest.distanceM))
+      longest = { from, to, distanceM };
   }
   return longest;
 }

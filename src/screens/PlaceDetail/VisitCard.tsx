@@ -36,7 +36,9 @@ export function VisitCard({ place, onAddTimes }: { place: Place; onAddTimes: () 
         {arrivedAt && (
           <Fact label="Arrived" value={formatInstant(arrivedAt, timeZone, { hasYear: false })} />
         )}
-        {leftAt && <Fact label="Left" value={formatInstant(leftAt, timeZone, { hasYear: false })} />}
+        {leftAt && (
+          <Fact label="Left" value={formatInstant(leftAt, timeZone, { hasYear: false })} />
+        )}
         {stayMs !== null && <Fact label="Stay" value={formatDuration(stayMs)} />}
       </Row>
       <Text variant="caption">

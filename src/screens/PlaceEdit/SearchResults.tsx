@@ -70,7 +70,9 @@ function EarlierPlaces({ query, onChoose }: SearchResultsProps) {
         return (
           <ListRow
             key={id}
-            leading={<SymbolTile symbol={symbol} size={40} variant="tinted" color={colors.highlight} />}
+            leading={
+              <SymbolTile symbol={symbol} size={40} variant="tinted" color={colors.highlight} />
+            }
             title={name}
             subtitle={`Your place in ${tourName}`}
             trailing={null}
@@ -122,7 +124,9 @@ function AddressStatus({ status, retry }: AddressSearch) {
         />
       );
     case 'offline':
-      return <Notice icon="cloud-off-outline" title="Addresses need a connection" message={OTHER_WAYS} />;
+      return (
+        <Notice icon="cloud-off-outline" title="Addresses need a connection" message={OTHER_WAYS} />
+      );
     case 'unconfigured':
       return <Notice title="This app has no address search" message={OTHER_WAYS} />;
     case 'failed':

@@ -7,7 +7,9 @@ const SAME_PLACE_RADIUS_M = 100;
 
 /** Returns the name of a place of the tour that is revisited, else the next numbered name. */
 export function proposePlaceName(position: LatLon, places: readonly Place[]): string {
-  const revisitedPlace = places.find((place) => getDistanceM(place, position) <= SAME_PLACE_RADIUS_M);
+  const revisitedPlace = places.find(
+    (place) => getDistanceM(place, position) <= SAME_PLACE_RADIUS_M,
+  );
   if (revisitedPlace) return revisitedPlace.name;
 
   const names = new Set(places.map((place) => place.name));

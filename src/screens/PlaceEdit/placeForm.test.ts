@@ -58,5 +58,7 @@ test.each([
     { leftAt: 'The departure can’t be before the arrival.' },
   ],
 ])('validatePlaceForm rejects %j', (overrides, expectedErrors) => {
-  expect(validatePlaceForm({ ...toFormValues(calais), ...overrides }, null)).toEqual(expectedErrors);
+  expect(validatePlaceForm({ ...toFormValues(calais), ...overrides }, null)).toEqual(
+    expectedErrors,
+  );
 });

@@ -29,7 +29,11 @@ export function toFormValues(place: PlaceFields): PlaceFormValues {
   const { name, kind, symbol, color, notes, arrivedAt, leftAt } = place;
   const timeZone = getTimeZone(place);
   return {
-    name, kind, symbol, color, notes,
+    name,
+    kind,
+    symbol,
+    color,
+    notes,
     ...toCoordinateValues(place),
     arrivedAt: arrivedAt === null ? null : toLocalDateTime(arrivedAt, timeZone),
     leftAt: leftAt === null ? null : toLocalDateTime(leftAt, timeZone),

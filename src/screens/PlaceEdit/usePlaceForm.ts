@@ -53,7 +53,11 @@ export interface PlaceFormState {
   clear: () => void;
 }
 
-function getInitialValues({ storedPlace, initialPosition, tourPlaces }: PlaceFormOptions): PlaceFormValues {
+function getInitialValues({
+  storedPlace,
+  initialPosition,
+  tourPlaces,
+}: PlaceFormOptions): PlaceFormValues {
   if (storedPlace) return toFormValues(storedPlace);
   if (!initialPosition) return BLANK_VALUES;
   const name = proposePlaceName(initialPosition, tourPlaces);

@@ -31,7 +31,10 @@ interface PlaceRowProps {
 export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps) {
   const { place, index, placeCount, tourColor, height, isSelected, isDragging, onMove } = props;
   const details = [PLACE_KIND_INFO[place.kind].label, formatVisit(place)].filter(Boolean);
-  const moveActions = [...(index === 0 ? [] : [MOVE_UP_ACTION]), ...(index === placeCount - 1 ? [] : [MOVE_DOWN_ACTION])];
+  const moveActions = [
+    ...(index === 0 ? [] : [MOVE_UP_ACTION]),
+    ...(index === placeCount - 1 ? [] : [MOVE_DOWN_ACTION]),
+  ];
 
   function handleAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === MOVE_UP_ACTION.name) onMove(index, index - 1);

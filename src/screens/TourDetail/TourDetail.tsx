@@ -11,6 +11,7 @@ import type { LatLon } from '../../domain/geo/coordinates';
 import type { Place } from '../../domain/records';
 import type { Leg } from '../../domain/route/route';
 import type { TourSummary } from '../../domain/route/summary';
+import { useLivePosition } from '../../hooks/useRecording';
 import { DiaryTimeline } from '../Diary/DiaryTimeline';
 import { NoPlaces } from './NoPlaces';
 import { PlaceList, type PlaceSelection } from './PlaceList';
@@ -33,6 +34,7 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
   const mapRef = useRef<RouteMapHandle>(null);
   const layout = useSheetLayout(tab === 'places' ? SHEET_INDEX.half : SHEET_INDEX.expanded);
   const [selection, setSelection] = useState<PlaceSelection | null>(null);
+  const livePosition = useLivePosition(tour.id);
   const hasPlaces = legs.length > 1;
   const hasRoute = hasPlaces || Boolean(legs[0]?.waypoints.length);
 
@@ -69,6 +71,7 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
           tour={tour}
           legs={legs}
           padding={layout.mapPadding}
+          livePosition={livePosition}
           selectedPlaceId={selection?.placeId}
           onPlacePress={handleMarkerPress}
           onPress={() => setSelection(null)}
@@ -90,7 +93,12 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
           header={<TourSheetHeader tour={tour} tab={tab} onTabChange={showTab} />}
         >
           {tab === 'places' && hasPlaces && (
-            <PlaceList tour={tour} legs={legs} selection={selection} onPlacePress={handleRowPress} />
+            <PlaceList
+              tour={tour}
+              legs={legs}
+              selection={selection}
+              onPlacePress={handleRowPress}
+            />
           )}
           {tab === 'places' && !hasPlaces && <NoPlaces hasPath={hasRoute} />}
           {tab === 'diary' && <DiaryTimeline tourId={tour.id} />}

@@ -35,10 +35,7 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
   const isExpanded = index === SHEET_INDEX.expanded;
 
   const handle = (
-    <View
-      style={styles.header}
-      onLayout={layout.onHeaderLayout}
-    >
+    <View style={styles.header} onLayout={layout.onHeaderLayout}>
       <Pressable
         role="button"
         aria-label={isExpanded ? 'Show the map' : 'Expand the panel'}

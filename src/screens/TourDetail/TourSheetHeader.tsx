@@ -6,6 +6,7 @@ import { spacing } from '../../config/theme';
 import type { TourSummary } from '../../domain/route/summary';
 import { getTourDayCount } from '../../domain/tourDates';
 import { formatDistanceValue, formatNumber, pluralizeNoun } from '../../format/numbers';
+import { useIsRecording } from '../../hooks/useRecording';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { RecordingBanner } from '../Recording/RecordingBanner';
 
@@ -25,6 +26,7 @@ interface TourSheetHeaderProps {
 
 export function TourSheetHeader({ tour, tab, onTabChange }: TourSheetHeaderProps) {
   const unit = useSettingsStore((settings) => settings.unit);
+  const isRecording = useIsRecording(tour.id);
   const dayCount = getTourDayCount(tour);
   const stats = [
     { value: formatDistanceValue(tour.distanceM, unit), label: unit },
@@ -36,7 +38,7 @@ export function TourSheetHeader({ tour, tab, onTabChange }: TourSheetHeaderProps
   return (
     <>
       <RecordingBanner tour={tour} />
-      <StatRow stats={stats} style={styles.stats} />
+      {!isRecording && <StatRow stats={stats} style={styles.stats} />}
       <SegmentedControl
         label="Tour sections"
         variant="tabs"
