@@ -8,7 +8,9 @@ import { useDatabase } from './useDatabase';
 import { useWriteAction } from './useWriteAction';
 
 /** Returns an action that asks, deletes the tour, returns to the list and offers to undo. */
-export function useDeleteTour(onDeleted?: () => void): (tour: Tour) => Promise<void> {
+export function useDeleteTour(
+  onDeleted?: () => void,
+): (tour: Pick<Tour, 'id' | 'name'>) => Promise<void> {
   const database = useDatabase();
   const navigation = useNavigation();
   const { run } = useWriteAction((id: string) => deleteRecord(database, 'tours', id), {
