@@ -14,7 +14,9 @@ function getOutgoingDirectory(): Directory {
 /** iOS copies a file opened from another app into Documents/Inbox, which it never empties. */
 function isInboxCopy(file: File): boolean {
   // The URI that iOS hands over may reach the same directory through /private.
-  return file.uri.replace('///private/', '///').startsWith(new Directory(Paths.document, 'Inbox').uri);
+  return file.uri
+    .replace('///private/', '///')
+    .startsWith(new Directory(Paths.document, 'Inbox').uri);
 }
 
 function toIncomingFile(file: File, name: string, isCopy: boolean): IncomingFile {

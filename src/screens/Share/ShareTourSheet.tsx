@@ -1,7 +1,98 @@
-export function ShareTourSheet(_props: {
+import { useMemo } from 'react';
+
+import { Button } from '../../components/Button';
+import { ErrorState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Progress } from '../../components/Progress';
+import { Sheet } from '../../components/Sheet';
+import { Skeleton } from '../../components/Skeleton';
+import { SwitchRow } from '../../components/SwitchRow';
+import { LOGBOOK_TOPIC } from '../../db/topics';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useDevice } from '../../hooks/useDevice';
+import { useExportTask } from '../../hooks/useExportTask';
+import { exportTour } from '../../services/export/exportTour';
+import { readTourRecords, removeDiaryAndNotes } from '../../services/export/tourRecords';
+import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
+import { FileShare } from './FileShare';
+import { QrShare } from './QrShare';
+
+type ShareMode = 'qr' | 'file';
+
+const SUBTITLES: Record<ShareMode, string> = {
+  qr: 'On the other phone, open Import and scan.',
+  file: 'Whoever opens the file gets their own copy.',
+};
+
+interface ShareTourSheetProps {
   tourId: string;
-  mode: 'qr' | 'file' | null;
+  /** Null while the sheet is closed. */
+  mode: ShareMode | null;
   onClose: () => void;
-}): null {
-  return null;
+}
+
+export function ShareTourSheet({ mode, ...props }: ShareTourSheetProps) {
+  return mode && <OpenShareSheet mode={mode} {...props} />;
+}
+
+function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode: ShareMode }) {
+  const { files } = useDevice();
+  const includesDiary = useSettingsStore((settings) => settings.includesDiaryInShare);
+  const { data, isPending, refetch } = useDatabaseQuery(
+    [LOGBOOK_TOPIC, 'share', tourId],
+    (database) => readTourRecords(database, tourId),
+    { structuralSharing: false, gcTime: 0 },
+  );
+  const records = useMemo(
+    () => (data && !includesDiary ? removeDiaryAndNotes(data) : data),
+    [data, includesDiary],
+  );
+  const task = useExportTask(async (options) => records && exportTour(files, records, options));
+
+  // A short export opens the share sheet before it has any progress to report.
+  const footer =
+    task.fraction === undefined ? (
+      <Button
+        label="Share as file"
+        icon="export-variant"
+        variant={mode === 'qr' ? 'secondary' : 'primary'}
+        isDisabled={!records}
+        isLoading={task.isRunning}
+        onPress={task.start}
+      />
+    ) : (
+      <Progress label="Creating the file…" fraction={task.fraction} onCancel={task.cancel} />
+    );
+
+  return (
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title="Share this tour"
+      subtitle={SUBTITLES[mode]}
+      footer={
+        <>
+          {task.errorMessage && <Notice tone="danger" message={task.errorMessage} />}
+          {footer}
+        </>
+      }
+    >
+      {isPending && <Skeleton height={mode === 'qr' ? 340 : 140} />}
+      {!isPending && !records && (
+        <ErrorState isCompact title="Couldn’t load this tour" onRetry={() => void refetch()} />
+      )}
+      {records && (mode === 'qr' ? <QrShare records={records} /> : <FileShare records={records} />)}
+      <SwitchRow
+        icon="notebook-outline"
+        title="Include diary and notes"
+        subtitle={
+          includesDiary
+            ? 'Sent with the route, dates and tags'
+            : 'Only the route, dates and tags are sent'
+        }
+        isOn={includesDiary}
+        onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
+      />
+    </Sheet>
+  );
 }

@@ -5,6 +5,10 @@ import { createCheckpoint, type TaskOptions } from '../progress';
 import { createFileName } from './fileName';
 import { JSON_FILE_TYPE, writeExportFile } from './writeExportFile';
 
+export function getTourFileName({ tours: [tour] }: RecordSet): string {
+  return createFileName(tour?.name ?? '', 'json');
+}
+
 /** Writes the records of one tour to a file named after it, and opens the share sheet. */
 export async function exportTour(
   files: Files,
@@ -12,8 +16,7 @@ export async function exportTour(
   options: TaskOptions = {},
 ): Promise<void> {
   files.deleteOutgoingFiles();
-  const name = createFileName(records.tours[0]?.name ?? '', 'json');
-  const file = files.createFile(name, JSON_FILE_TYPE);
+  const file = files.createFile(getTourFileName(records), JSON_FILE_TYPE);
   const checkpoint = createCheckpoint(sumCounts(countRecords(records)), options);
   await writeExportFile(file, [async (collection) => records[collection]], checkpoint);
   await file.share();

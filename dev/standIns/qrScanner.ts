@@ -1,3 +1,0 @@
-import type { QrScanner } from '../../src/device/qrScanner';
-
-export const previewQrScanner: QrScanner = {};

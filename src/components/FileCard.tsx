@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../config/icons';
+import { colors, spacing } from '../config/theme';
+import type { RecordCounts } from '../domain/exportFormat';
+import { formatNumber, pluralizeNoun } from '../format/numbers';
+import { Card } from './Card';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { StatRow } from './StatRow';
+import { Text } from './Text';
+
+interface FileCardProps {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+  counts: RecordCounts;
+  variant?: 'default' | 'raised';
+}
+
+/** A file on its way in or out, with the counts of its records. */
+export function FileCard({ icon, title, subtitle, counts, variant }: FileCardProps) {
+  const toStat = (count: number, singular: string, plural?: string) => ({
+    value: formatNumber(count),
+    label: pluralizeNoun(count, singular, plural),
+  });
+  return (
+    <Card variant={variant} style={styles.card}>
+      <Row>
+        <IconTile icon={icon} color={colors.highlight} size={44} />
+        <View style={styles.texts}>
+          <Text variant="row" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="metadata">{subtitle}</Text>
+        </View>
+      </Row>
+      <StatRow
+        style={styles.stats}
+        stats={[
+          toStat(counts.tours, 'tour'),
+          toStat(counts.places, 'place'),
+          toStat(counts.waypoints, 'waypoint'),
+          toStat(counts.diary, 'entry', 'entries'),
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg },
+  texts: { flex: 1 },
+  stats: { marginHorizontal: -spacing.md },
+});

@@ -1,3 +1,0 @@
-import type { QrScanner } from '../qrScanner';
-
-export const phoneQrScanner: QrScanner = {};

@@ -1,0 +1,97 @@
+import { splitIntoBatches } from '../../domain/batches';
+import { countRecords, sumCounts, type RecordCounts } from '../../domain/exportFormat';
+import { COLLECTIONS } from '../../domain/records';
+import type { Collection, LogRecord, RecordSet, Tour } from '../../domain/records';
+import type { Checkpoint } from '../progress';
+
+/** The number of records that one step of an import handles. */
+export const IMPORT_BATCH_SIZE = 500;
+
+export interface TourRecords extends RecordSet {
+  tours: [Tour];
+}
+
+export interface ImportContent {
+  /** The file's live records, by tour. */
+  tours: TourRecords[];
+  tombstones: RecordSet;
+}
+
+export function createRecordSet(): RecordSet {
+  return { tours: [], places: [], waypoints: [], diary: [] };
+}
+
+export function addRecord(records: RecordSet, collection: Collection, record: LogRecord): void {
+  (records[collection] as LogRecord[]).push(record);
+}
+
+/** A waypoint's parent is its tour, not the place that it follows. */
+export function getParentId(record: LogRecord): string | null {
+  if ('placeId' in record) return record.placeId ?? record.tourId;
+  return 'tourId' in record ? record.tourId : null;
+}
+
+/** A record under a deleted parent counts as deleted, and is left out. */
+export async function groupByTour(file: RecordSet, checkpoint: Checkpoint): Promise<ImportContent> {
+  const content: ImportContent = { tours: [], tombstones: createRecordSet() };
+  const groupByParentId = new Map<string | null, TourRecords>();
+
+  for (const tour of file.tours) {
+    if (tour.deleted) {
+      content.tombstones.tours.push(tour);
+      continue;
+    }
+    const group: TourRecords = { ...createRecordSet(), tours: [tour] };
+    content.tours.push(group);
+    groupByParentId.set(tour.id, group);
+  }
+
+  for (const collection of ['places', 'waypoints', 'diary'] as const) {
+    for (const batch of splitIntoBatches<LogRecord>(file[collection], IMPORT_BATCH_SIZE)) {
+      for (const record of batch) {
+        const group = groupByParentId.get(getParentId(record));
+        if (record.deleted) addRecord(content.tombstones, collection, record);
+        if (record.deleted || !group) continue;
+        addRecord(group, collection, record);
+        if (collection === 'places') groupByParentId.set(record.id, group);
+      }
+      await checkpoint(batch.length);
+    }
+  }
+  return content;
+}
+
+export function countTourRecords(tours: readonly TourRecords[]): RecordCounts {
+  const counts = countRecords(createRecordSet());
+  for (const records of tours) {
+    for (const collection of COLLECTIONS) counts[collection] += records[collection].length;
+  }
+  return counts;
+}
+
+/** Joins small tours, so that a statement handles many records and every parent is in its set. */
+export function* joinTours(tours: readonly TourRecords[]): Generator<RecordSet> {
+  let joined = createRecordSet();
+  for (const records of tours) {
+    joined = {
+      tours: joined.tours.concat(records.tours),
+      places: joined.places.concat(records.places),
+      waypoints: joined.waypoints.concat(records.waypoints),
+      diary: joined.diary.concat(records.diary),
+    };
+    if (sumCounts(countRecords(joined)) < 10 * IMPORT_BATCH_SIZE) continue;
+    yield joined;
+    joined = createRecordSet();
+  }
+  if (joined.tours.length > 0) yield joined;
+}
+
+/** Lists the records in batches of one collection each, parents first. */
+export function listBatches(records: RecordSet): { collection: Collection; batch: LogRecord[] }[] {
+  return COLLECTIONS.flatMap((collection) =>
+    splitIntoBatches<LogRecord>(records[collection], IMPORT_BATCH_SIZE).map((batch) => ({
+      collection,
+      batch,
+    })),
+  );
+}

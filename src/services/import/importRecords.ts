@@ -1,0 +1,75 @@
+import type { Database, Transaction } from '../../db/database';
+import { storeLocalRecords } from '../../db/recordWriter';
+import { getRouteTopic } from '../../db/topics';
+import { listStaleTourIds, refreshTour } from '../../db/tourSummaries';
+import { countRecords, sumCounts } from '../../domain/exportFormat';
+import type { RecordSet } from '../../domain/records';
+import { createCheckpoint, type Checkpoint, type TaskOptions } from '../progress';
+import { copyRecords } from './copyRecords';
+import {
+  addRecord,
+  countTourRecords,
+  createRecordSet,
+  joinTours,
+  listBatches,
+  type ImportContent,
+  type TourRecords,
+} from './importContent';
+import { listMergeSets, planMerge } from './merge';
+
+/** Stores `changes`, and counts the `sourceCount` records that they came from as done. */
+async function storeChanges(
+  transaction: Transaction,
+  changes: RecordSet,
+  sourceCount: number,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  for (const { collection, batch } of listBatches(changes)) {
+    await storeLocalRecords(transaction, { [collection]: batch });
+    await checkpoint(batch.length);
+  }
+  for (const tourId of await listStaleTourIds(transaction)) {
+    // Other tours are left to the sync or recording that changed them.
+    if (transaction.hasChanged(getRouteTopic(tourId))) await refreshTour(transaction, tourId);
+    await checkpoint(0);
+  }
+  await checkpoint(sourceCount - sumCounts(countRecords(changes)));
+}
+
+/** Adds copies of `tours` in one transaction, and returns the ids of the new tours. */
+export function importAsNew(
+  database: Database,
+  tours: readonly TourRecords[],
+  options: TaskOptions & { createId: () => string },
+): Promise<string[]> {
+  return database.runTransaction(async (transaction) => {
+    const checkpoint = createCheckpoint(sumCounts(countTourRecords(tours)), options);
+    const tourIds: string[] = [];
+    for (const records of joinTours(tours)) {
+      const copies = await copyRecords(records, options.createId, checkpoint);
+      await storeChanges(transaction, copies, sumCounts(countRecords(records)), checkpoint);
+      tourIds.push(...copies.tours.map((tour) => tour.id));
+    }
+    return tourIds;
+  });
+}
+
+/** Merges by id in one transaction. It compares afresh, since a sync may follow the preview. */
+export function importByMerge(
+  database: Database,
+  content: ImportContent,
+  options: TaskOptions & { restoresDeleted: boolean },
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const checkpoint = createCheckpoint(sumCounts(countTourRecords(content.tours)), options);
+    for (const records of listMergeSets(content)) {
+      const steps = await planMerge(transaction, records, checkpoint);
+      const changes = createRecordSet();
+      for (const { collection, outcome, record } of steps) {
+        const isDeclined = outcome === 'restored' && !options.restoresDeleted;
+        if (record && !isDeclined) addRecord(changes, collection, record);
+      }
+      await storeChanges(transaction, changes, steps.length, checkpoint);
+    }
+  });
+}

@@ -1,0 +1,34 @@
+import { MAX_FILE_BYTES } from '../../domain/exportFormat';
+import type { ExportFile } from '../../domain/records';
+import type { TaskOptions } from '../progress';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+import { ImportError } from './ImportError';
+import { parseExportFile } from './parseExportFile';
+import { readJson } from './readJson';
+
+const BYTES_PER_MB = 1_000_000;
+
+interface ParseOptions extends TaskOptions {
+  /** Supplies the ids for a format that has none. An ExportFile keeps its own. */
+  createId: () => string;
+}
+
+export function checkFileSize(sizeBytes: number): void {
+  if (sizeBytes <= MAX_FILE_BYTES) return;
+  const sizeMb = Math.ceil(sizeBytes / BYTES_PER_MB);
+  throw new ImportError(
+    `This file is too large: ${sizeMb} MB. Wendlog imports files of up to ${MAX_FILE_BYTES / BYTES_PER_MB} MB.`,
+  );
+}
+
+/** Returns the file's records in the stored form, or rejects with an ImportError. */
+export async function parseImportFile(
+  bytes: Uint8Array,
+  options: ParseOptions,
+): Promise<ExportFile> {
+  checkFileSize(bytes.length);
+  const json = readJson(bytes);
+  // Parsing is the one step that cannot be divided, so nothing is added to it.
+  await yieldToEventLoop();
+  return parseExportFile(json, options);
+}

@@ -1,5 +1,0 @@
-import type { QrScanner } from '../../src/device/qrScanner';
-
-export function createFakeQrScanner(): QrScanner {
-  return {};
-}
