@@ -18,8 +18,16 @@ export const getNumberFormatter = cacheByOptions(
     new Intl.NumberFormat(getLocales()[0].languageTag, options),
 );
 
-export const getDateFormatter = cacheByOptions((options: Intl.DateTimeFormatOptions) => {
-  const clockOptions: Intl.DateTimeFormatOptions =
-    options.hour && getCalendars()[0].uses24hourClock ? { hourCycle: 'h23', hour: '2-digit' } : {};
-  return new Intl.DateTimeFormat(getLocales()[0].languageTag, { ...options, ...clockOptions });
-});
+function getClockOptions(): Intl.DateTimeFormatOptions {
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return {};
+  return uses24hourClock ? { hourCycle: 'h23', hour: '2-digit' } : { hourCycle: 'h12' };
+}
+
+export const getDateFormatter = cacheByOptions(
+  (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(getLocales()[0].languageTag, {
+      ...options,
+      ...(options.hour && getClockOptions()),
+    }),
+);

@@ -1,3 +1,5 @@
+import { getSearchWords, normalizeSearchText } from '../../domain/search/normalize';
+
 export interface CatalogGroup {
   title: string;
   items: { value: string; label: string }[];
@@ -5,12 +7,12 @@ export interface CatalogGroup {
 
 /** Keeps the items whose label, value or group title contain every word of `query`. */
 export function filterCatalog(groups: CatalogGroup[], query: string): CatalogGroup[] {
-  const words = query.toLowerCase().split(/\s+/);
+  const words = getSearchWords(query);
   return groups
     .map(({ title, items }) => ({
       title,
       items: items.filter(({ value, label }) => {
-        const text = `${label} ${value} ${title}`.toLowerCase();
+        const text = normalizeSearchText(`${label} ${value} ${title}`);
         return words.every((word) => text.includes(word));
       }),
     }))
