@@ -22,7 +22,7 @@ export const COLOR_GROUPS: { title: string; colors: NamedColor[] }[] = [
     colors: [
       { name: 'Orange', value: '#FB923C' },
       { name: 'Tangerine', value: '#F97316' },
-      { name: 'Rust', value: '#C2410C' },
+      { name: 'Rust', value: '#CF4F1A' },
       { name: 'Peach', value: '#FDBA74' },
       { name: 'Amber', value: '#F59E0B' },
       { name: 'Yellow', value: '#FACC15' },
