@@ -33,7 +33,7 @@ if (!existsSync('server/.venv')) {
   console.warn('server/.venv is missing, so the API will not start. The README has the command.\n');
 }
 
-const { commands, result } = concurrently([
+const commandInputs = [
   {
     name: 'phone',
     command: `expo start --port ${metroPort}`,
@@ -61,7 +61,8 @@ const { commands, result } = concurrently([
       PREVIEW_ORIGIN: previewUrl,
     },
   },
-]);
+];
+const { commands, result } = concurrently(commandInputs, { successCondition: 'command-phone' });
 
 // Ctrl-C reaches only the command that has the terminal. The API may fail without ending the rest.
 const [phoneCommand, ...otherCommands] = commands;

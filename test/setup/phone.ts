@@ -2,7 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { TextDecoder } from 'node:util';
 
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -26,3 +27,6 @@ const warn = console.warn;
 console.warn = (...values) => {
   if (!String(values[0]).startsWith('InteractionManager has been deprecated')) warn(...values);
 };
+
+// React Query notifies components from a timer, outside any act() of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
