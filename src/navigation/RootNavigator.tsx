@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList, RouteName } from './routes';
 
@@ -6,10 +7,11 @@ const Stack = createStackNavigator<RootStackParamList>();
 
 /** `getComponent` defers each screen's modules (charts, camera, maps) until its first visit. */
 export function RootNavigator({ initialRouteName }: { initialRouteName: RouteName }) {
+  const animation = useReducedMotion() ? 'none' : undefined;
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
-      screenOptions={{ headerShown: false, title: 'Wendlog', cardStyle: { flex: 1 } }}
+      screenOptions={{ headerShown: false, title: 'Wendlog', cardStyle: { flex: 1 }, animation }}
     >
       <Stack.Screen
         name="SignIn"
