@@ -13,18 +13,7 @@ const IMPORTED_MIME_TYPES = [
 const BACKGROUND_LOCATION_TEXT =
   'While you record a tour, Wendlog follows your route even when the screen is off.';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const applicationId = process.env.APPLICATION_ID || 'app.wendlog';
-const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
-const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
-
-// Expo sets NODE_ENV to production whenever it bundles a release.
-if (process.env.NODE_ENV === 'production' && apiUrl && !apiUrl.startsWith('https://')) {
-  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build: ${apiUrl}`);
-}
-
 const ios: ExpoConfig['ios'] = {
-  bundleIdentifier: applicationId,
   config: { usesNonExemptEncryption: false },
   infoPlist: {
     // A development build reaches Metro and the API over the local network.
@@ -54,7 +43,6 @@ const ios: ExpoConfig['ios'] = {
 };
 
 const android: ExpoConfig['android'] = {
-  package: applicationId,
   adaptiveIcon: {
     foregroundImage: './assets/adaptive-icon.png',
     monochromeImage: './assets/monochrome-icon.png',
@@ -75,12 +63,11 @@ const android: ExpoConfig['android'] = {
   ],
 };
 
-const plugins: ExpoConfig['plugins'] = [
+const plugins: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-splash-screen',
     { image: './assets/splash.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },
   ],
-  ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
   [
     'expo-location',
     {
@@ -119,29 +106,43 @@ const plugins: ExpoConfig['plugins'] = [
   'expo-sqlite',
 ];
 
-const config: ExpoConfig = {
-  name: 'Wendlog',
-  slug: 'wendlog',
-  scheme: 'wendlog',
-  version: '1.0.0',
-  platforms: ['ios', 'android'],
-  orientation: 'portrait',
-  userInterfaceStyle: 'dark',
-  backgroundColor: BACKGROUND_COLOR,
-  icon: './assets/icon.png',
-  ios,
-  android,
-  plugins,
-  extra: {
-    hasGoogleMapsKey: {
-      ios: Boolean(iosGoogleMapsApiKey),
-      android: Boolean(androidGoogleMapsApiKey),
-    },
-  },
-};
+function checkReleaseApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && apiUrl && !apiUrl.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release build: ${apiUrl}`);
+  }
+}
 
-// expo-task-manager adds the background mode "fetch", which the app does not use.
-export default withInfoPlist(config, (modConfig) => {
-  modConfig.modResults.UIBackgroundModes = ['location'];
-  return modConfig;
-});
+/** Reads the environment on each call: Expo can load this file before it sets NODE_ENV or .env. */
+export default function createConfig(): ExpoConfig {
+  checkReleaseApiUrl();
+  const applicationId = process.env.APPLICATION_ID || 'app.wendlog';
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+  const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  const config: ExpoConfig = {
+    name: 'Wendlog',
+    slug: 'wendlog',
+    scheme: 'wendlog',
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: BACKGROUND_COLOR,
+    icon: './assets/icon.png',
+    ios: { ...ios, bundleIdentifier: applicationId },
+    android: { ...android, package: applicationId },
+    plugins: [...plugins, ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }]],
+    extra: {
+      hasGoogleMapsKey: {
+        ios: Boolean(iosGoogleMapsApiKey),
+        android: Boolean(androidGoogleMapsApiKey),
+      },
+    },
+  };
+
+  // expo-task-manager adds the background mode "fetch", which the app does not use.
+  return withInfoPlist(config, (modConfig) => {
+    modConfig.modResults.UIBackgroundModes = ['location'];
+    return modConfig;
+  });
+}
