@@ -1,6 +1,9 @@
 import type { LatLon } from '../geo/coordinates';
+import { getLineLengthM } from '../geo/distance';
+import type { Place } from '../records';
+import { getRoutePoints, locateWaypoint, type Leg } from '../route/route';
 import type { RecordingDetail } from './fix';
-import type { FilterState } from './fixFilter';
+import { createFilterState, type FilterState } from './fixFilter';
 
 export const RECORDING_TIMEOUT_MS = 12 * 60 * 60 * 1000;
 
@@ -31,6 +34,33 @@ export interface Recording {
   routeVersion: string;
 }
 
+export function createRecording(
+  tourId: string,
+  detail: RecordingDetail,
+  startedAtMs: number,
+): Recording {
+  return {
+    status: 'active',
+    tourId,
+    startedAtMs,
+    detail,
+    filter: createFilterState(),
+    lastWaypointId: null,
+    cursor: null,
+    placeIds: [],
+    routeVersion: '',
+  };
+}
+
 export function getDeadlineMs(recording: Recording): number {
   return recording.startedAtMs + RECORDING_TIMEOUT_MS;
+}
+
+/** Returns the place that was passed last, and the distance from it to the newest waypoint. */
+export function getLegProgress(
+  legs: readonly Leg[],
+  lastWaypointId: string | null,
+): { place: Place | null; distanceM: number } | null {
+  const leg = legs[locateWaypoint(legs, lastWaypointId)?.legIndex ?? -1];
+  return leg ? { place: leg.place, distanceM: getLineLengthM(getRoutePoints([leg])) } : null;
 }

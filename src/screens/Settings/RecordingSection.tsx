@@ -1,3 +1,49 @@
-export function RecordingSection(): null {
-  return null;
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Stepper } from '../../components/Stepper';
+import { formatShortDistance } from '../../format/shortDistance';
+import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
+import { formatInterval } from '../Recording/detailText';
+
+const INTERVALS_S = [5, 10, 15, 30, 60, 120, 300, 600];
+const MIN_MOVES_M = [10, 25, 50, 100, 200, 500, 1000];
+
+export function RecordingSection() {
+  const { waypointIntervalS, waypointMinMoveM, unit } = useSettingsStore();
+  return (
+    <>
+      <SectionHeading title="Recording" detail="From the next start" />
+      <Card variant="list">
+        <ListRow
+          icon="timer-outline"
+          title="Interval"
+          subtitle="Between waypoints"
+          trailing={
+            <Stepper
+              label="Waypoint interval"
+              steps={INTERVALS_S}
+              value={waypointIntervalS}
+              formatValue={formatInterval}
+              onChange={(value) => updateSettings({ waypointIntervalS: value })}
+            />
+          }
+        />
+        <ListRow
+          icon="map-marker-distance"
+          title="Step"
+          subtitle="The least you move"
+          trailing={
+            <Stepper
+              label="Waypoint step"
+              steps={MIN_MOVES_M}
+              value={waypointMinMoveM}
+              formatValue={(value) => formatShortDistance(value, unit)}
+              onChange={(value) => updateSettings({ waypointMinMoveM: value })}
+            />
+          }
+        />
+      </Card>
+    </>
+  );
 }

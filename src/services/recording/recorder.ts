@@ -1,12 +1,14 @@
+import { Mutex } from 'async-mutex';
+
 import type { Database, Transaction } from '../../db/database';
 import { clearRecording, getRecording, listStoredFixes, saveRecording } from '../../db/recording';
 import { getLiveRecord, getRoute } from '../../db/recordReader';
 import { refreshTour } from '../../db/tourSummaries';
-import type { LocationDevice } from '../../device/location';
+import type { LocationAccess, LocationDevice, LocationRequest } from '../../device/location';
 import type { Fix, RecordingDetail } from '../../domain/recording/fix';
-import { createFilterState, getFinalFix } from '../../domain/recording/fixFilter';
+import { getFinalFix } from '../../domain/recording/fixFilter';
 import { splitRecordedPath } from '../../domain/recording/pathSplit';
-import { getDeadlineMs, type Recording } from '../../domain/recording/recording';
+import { createRecording, getDeadlineMs, type Recording } from '../../domain/recording/recording';
 import type { Tour } from '../../domain/records';
 import { moveWaypointsToLeg } from '../waypoints';
 import { appendFix } from './appendFix';
@@ -17,6 +19,14 @@ export interface RecorderContext {
   database: Database;
   location: LocationDevice;
   createId: () => string;
+}
+
+// The task, a tap and a return to the foreground can coincide. Without this lock, one of them could
+// stop the location updates that another has just started.
+const lifecycleMutex = new Mutex();
+
+function canRecord({ isServiceEnabled, isPrecise, foreground }: LocationAccess): boolean {
+  return isServiceEnabled && isPrecise && foreground === 'granted';
 }
 
 async function finishPath(
@@ -37,8 +47,8 @@ async function finishPath(
   await refreshTour(transaction, recording.tourId);
 }
 
-/** Ends the recording. With a `status`, it stays stored as a notice for the user. */
-export async function stopRecording(
+/** With a `status`, the recording stays stored as a notice for the user. */
+async function endRecording(
   { database, location, createId }: RecorderContext,
   status?: Exclude<Recording['status'], 'active'>,
 ): Promise<void> {
@@ -52,72 +62,64 @@ export async function stopRecording(
   });
 }
 
-/** Starts recording `tour`, after ending any other recording. */
-export async function startRecording(
-  context: RecorderContext,
-  tour: Tour,
-  detail: RecordingDetail,
-): Promise<void> {
-  await stopRecording(context);
-  await context.database.runTransaction((transaction) =>
-    saveRecording(transaction, {
-      status: 'active',
-      tourId: tour.id,
-      startedAtMs: Date.now(),
-      detail,
-      filter: createFilterState(),
-      lastWaypointId: null,
-      cursor: null,
-      placeIds: [],
-      routeVersion: '',
-    }),
-  );
-  try {
-    await context.location.startUpdates({ ...detail, tourType: tour.type });
-  } catch (error) {
-    await context.database.runTransaction(clearRecording);
-    throw error;
-  }
-}
-
-/** Ends the recording if its tour is gone or its time is up. Returns the tour if it goes on. */
-export async function stopRecordingIfDue(context: RecorderContext): Promise<Tour | null> {
-  const recording = await getRecording(context.database);
-  const tour = recording && (await getLiveRecord(context.database, 'tours', recording.tourId));
-  if (recording && !tour) {
-    await stopRecording(context);
-  } else if (recording?.status !== 'active') {
-    await context.location.stopUpdates();
+/** Ends the recording if it cannot go on. Otherwise returns the request that it needs. */
+async function endRecordingIfDue(context: RecorderContext): Promise<LocationRequest | null> {
+  const { database, location } = context;
+  const recording = await getRecording(database);
+  const tour = recording && (await getLiveRecord(database, 'tours', recording.tourId));
+  if (!tour) {
+    await endRecording(context);
+  } else if (recording.status !== 'active') {
+    await location.stopUpdates();
   } else if (Date.now() >= getDeadlineMs(recording)) {
-    await stopRecording(context, 'timedOut');
+    await endRecording(context, 'timedOut');
+  } else if (!canRecord(await location.getAccess())) {
+    await endRecording(context, 'accessLost');
   } else {
-    return tour;
+    return { ...recording.detail, tourType: tour.type };
   }
   return null;
 }
 
-/** Ends the recording if the location is no longer available. Returns whether it is available. */
-export async function stopRecordingIfAccessLost(context: RecorderContext): Promise<boolean> {
-  const { isServiceEnabled, isPrecise, foreground } = await context.location.getAccess();
-  const hasAccess = isServiceEnabled && isPrecise && foreground === 'granted';
-  if (!hasAccess) await stopRecording(context, 'accessLost');
-  return hasAccess;
+/** Starts recording `tour`, after ending any other recording. */
+export function startRecording(
+  context: RecorderContext,
+  tour: Tour,
+  detail: RecordingDetail,
+): Promise<void> {
+  return lifecycleMutex.runExclusive(async () => {
+    await endRecording(context);
+    const recording = createRecording(tour.id, detail, Date.now());
+    await context.location.startUpdates({ ...detail, tourType: tour.type });
+    await context.database.runTransaction((transaction) => saveRecording(transaction, recording));
+  });
 }
 
-/** Brings the location service in line with the stored recording. Call it in the foreground. */
-export async function resumeRecording(context: RecorderContext): Promise<void> {
-  const tour = await stopRecordingIfDue(context);
-  if (!tour || !(await stopRecordingIfAccessLost(context))) return;
-  const recording = await getRecording(context.database);
-  // After a kill, Android's foreground service is gone and can only be started from here.
-  if (recording) await context.location.startUpdates({ ...recording.detail, tourType: tour.type });
+/** Ends the recording, or dismisses the notice of one that has ended by itself. */
+export function stopRecording(context: RecorderContext): Promise<void> {
+  return lifecycleMutex.runExclusive(() => endRecording(context));
+}
+
+/** Ends the recording if its tour is gone, its time is up or the location is no longer available. */
+export async function stopRecordingIfDue(context: RecorderContext): Promise<void> {
+  await lifecycleMutex.runExclusive(() => endRecordingIfDue(context));
+}
+
+/** Call it in the foreground: only there can Android's foreground service start again after a kill. */
+export function resumeRecording(context: RecorderContext): Promise<void> {
+  return lifecycleMutex.runExclusive(async () => {
+    const request = await endRecordingIfDue(context);
+    if (request) await context.location.startUpdates(request);
+  });
 }
 
 /** Stores a batch from the location service. The batch may be unordered, late or repeated. */
-export async function recordFixes(context: RecorderContext, batch: readonly Fix[]): Promise<void> {
-  // Not writeRecords: the distance grows incrementally, and the line is rebuilt on Stop.
-  await context.database.runTransaction((transaction) =>
-    storeFixes(transaction, batch, context.createId),
-  );
-  await stopRecordingIfDue(context);
+export function recordFixes(context: RecorderContext, batch: readonly Fix[]): Promise<void> {
+  return lifecycleMutex.runExclusive(async () => {
+    // Not writeRecords: the distance grows incrementally, and the line is rebuilt on Stop.
+    await context.database.runTransaction((transaction) =>
+      storeFixes(transaction, batch, context.createId),
+    );
+    await endRecordingIfDue(context);
+  });
 }

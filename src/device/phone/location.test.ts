@@ -1,0 +1,62 @@
+import * as Location from 'expo-location';
+
+import { LOCATION_TASK_NAME, phoneLocation, toFix } from './location';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  getForegroundPermissionsAsync: jest.fn(),
+  getBackgroundPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
+  startLocationUpdatesAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: jest.fn(async () => false),
+  stopLocationUpdatesAsync: jest.fn(),
+}));
+
+test('getAccess tells a permission that can be asked for from a blocked one', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await phoneLocation.getAccess()).toMatchObject({
+    foreground: 'askable',
+    background: 'blocked',
+  });
+});
+
+test.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }])(
+  'getAccess reports an approximate location for %j',
+  async (details) => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true, ...details });
+
+    expect(await phoneLocation.getAccess()).toMatchObject({ isPrecise: false });
+  },
+);
+
+test('startUpdates sizes the request to the interval and the distance', async () => {
+  await phoneLocation.startUpdates({ intervalS: 60, minMoveM: 200, tourType: 'car' });
+
+  expect(Location.startLocationUpdatesAsync).toHaveBeenLastCalledWith(
+    LOCATION_TASK_NAME,
+    expect.objectContaining({ timeInterval: 60_000, distanceInterval: 100 }),
+  );
+});
+
+test('startUpdates keeps running in the background, and shows it', async () => {
+  await phoneLocation.startUpdates({ intervalS: 15, minMoveM: 25, tourType: 'hike' });
+
+  expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: { notificationTitle: 'Wendlog is recording your route' },
+  });
+});
+
+test('stopUpdates does not stop a task that is not running', async () => {
+  await phoneLocation.stopUpdates();
+
+  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+test('toFix treats a negative accuracy as no accuracy', () => {
+  const fix = toFix({ coords: { latitude: 1, longitude: 2, accuracy: -1 }, timestamp: 10.6 });
+
+  expect(fix).toEqual({ lat: 1, lon: 2, timestampMs: 11, accuracyM: Infinity });
+});

@@ -1,0 +1,10 @@
+export const END_NOTICES = {
+  timedOut: {
+    title: 'Recording stopped after 12 hours',
+    message: 'Your path so far is saved. Still on the way?',
+  },
+  accessLost: {
+    title: 'Recording stopped',
+    message: 'Wendlog can no longer see your location. Your path so far is saved.',
+  },
+};
