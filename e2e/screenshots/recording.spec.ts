@@ -13,7 +13,12 @@ const pressButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();
 
 test('recording', async ({ page }) => {
-  await openDemoTour(page, 'Iceland Ring Road', 'TourDetail');
+  const demo = buildDemoLogbook();
+  const place = demo.places.find(({ name }) => name === 'Jökulsárlón');
+  const leg = demo.waypoints.filter(({ afterPlaceId }) => afterPlaceId === place.id);
+  const waypoints = demo.waypoints.filter((waypoint) => !leg.includes(waypoint));
+  await openApp(page, { records: { ...demo, waypoints } });
+  await navigateTo(page, 'TourDetail', { tourId: place.tourId });
   await pressButton(page, 'Record');
   await expect(page.getByText('Use your location?')).toBeVisible();
   await captureScreen(page, 'recording-permission');
@@ -22,7 +27,11 @@ test('recording', async ({ page }) => {
   await captureScreen(page, 'recording-background-permission');
   await pressButton(page, 'Continue');
   await expect(page.getByText('Finding where you are…')).toBeVisible();
-  await runControl(page, 'playDrive');
+  await runControl(
+    page,
+    'playPoints',
+    leg.slice(0, 30).map(({ lat, lon }) => ({ lat, lon })),
+  );
   await captureScreen(page, 'recording');
   await pressButton(page, 'Back');
   await page.getByText('Recording', { exact: true }).scrollIntoViewIfNeeded();

@@ -9,10 +9,11 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../config/theme';
 import type { LatLon } from '../../domain/geo/coordinates';
+import { projectPoint } from '../../domain/geo/mercator';
 import { projectDots } from '../../domain/map/dots';
 import { selectHandles } from '../../domain/map/handles';
 import type { Viewport } from '../../domain/map/viewport';
-import type { Leg } from '../../domain/route/route';
+import { getRoutePlaces, type Leg } from '../../domain/route/route';
 import type { TourSummary } from '../../domain/route/summary';
 import { formatCount, formatDistance } from '../../format/numbers';
 import { useSettingsStore } from '../../stores/settingsStore';
@@ -41,7 +42,10 @@ export function PathEditor({ tour, legs }: PathEditorProps) {
 
   const waypoints = useMemo(() => legs.flatMap((leg) => leg.waypoints), [legs]);
   const points = useMemo(() => projectDots(waypoints, true), [waypoints]);
-  const handles = useMemo(() => viewport && selectHandles(points, viewport), [points, viewport]);
+  const handles = useMemo(
+    () => viewport && selectHandles(points, getRoutePlaces(legs).map(projectPoint), viewport),
+    [points, legs, viewport],
+  );
   const selected = waypoints.find(({ id }) => id === selectedId);
   const handleWaypoints = new Set([...(handles?.waypoints ?? []), ...(selected ? [selected] : [])]);
 

@@ -1,7 +1,7 @@
 export const END_NOTICES = {
   timedOut: {
     title: 'Recording stopped after 12 hours',
-    message: 'Your path so far is saved. Still on the way?',
+    message: 'Your path so far is saved.',
   },
   accessLost: {
     title: 'Recording stopped',

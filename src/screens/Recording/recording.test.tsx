@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTour } from '../../../test/factories';
+import { createFakeFiles } from '../../../test/fakes/files';
 import { createFakeLocation } from '../../../test/fakes/location';
 import { createRecordingFixture } from '../../../test/recordingFixture';
 import { renderApp } from '../../../test/renderApp';
 import { getRecording, saveRecording } from '../../db/recording';
 import { RECORDING_TIMEOUT_MS } from '../../domain/recording/recording';
-import { deleteAllData } from '../../services/deleteAll';
+import { deleteAllData } from '../../services/cleanup';
 import { deleteRecord } from '../../services/edits';
 
 async function pressButton(name) {
@@ -71,7 +72,7 @@ test('the list shows which tour is recording', async () => {
 
 test.each([
   ['the tour', (database, tour) => deleteRecord(database, 'tours', tour.id)],
-  ['all data', (database) => deleteAllData(database)],
+  ['all data', (database) => deleteAllData(database, createFakeFiles())],
 ])('deleting %s stops the location updates at once', async (_, deleteData) => {
   const { database, location, tour } = await createRecordingFixture([]);
   await renderApp({ database, device: { location } });

@@ -55,10 +55,9 @@ async function endRecording(
   await location.stopUpdates();
   await database.runTransaction(async (transaction) => {
     const recording = await getRecording(transaction);
-    if (!recording) return;
-    if (recording.status === 'active') await finishPath(transaction, recording, createId);
+    if (recording?.status === 'active') await finishPath(transaction, recording, createId);
     await clearRecording(transaction);
-    if (status) await saveRecording(transaction, { ...recording, status });
+    if (recording && status) await saveRecording(transaction, { ...recording, status });
   });
 }
 
