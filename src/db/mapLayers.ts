@@ -20,7 +20,7 @@ interface LineRow {
 }
 
 const LINES_QUERY = `
-  SELECT tour_id AS tourId, bounds, line AS overview, line
+  SELECT tour_id AS tourId, bounds, overview, line
   FROM tour_lines JOIN live_tours ON id = tour_id
   WHERE bounds != 'null'`;
 

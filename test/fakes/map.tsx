@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { MapDevice, MapViewProps } from '../../src/device/map';
@@ -24,9 +24,9 @@ export function createFakeMap(): FakeMap {
     useImperativeHandle(ref, () => ({ animateCamera: setCamera, takeSnapshot }));
 
     const reportCamera = useEffectEvent(() => props.onCameraIdle?.(camera, SIZE));
-    useEffect(() => reportCamera(), [camera]);
-    useEffect(() => void views.set(viewKey, { ...props, camera, setCamera }));
-    useEffect(() => () => void views.delete(viewKey), [viewKey]);
+    useLayoutEffect(() => reportCamera(), [camera]);
+    useLayoutEffect(() => void views.set(viewKey, { ...props, camera, setCamera }));
+    useLayoutEffect(() => () => void views.delete(viewKey), [viewKey]);
 
     return (
       <View testID="map">

@@ -11,8 +11,8 @@ import { mapColors } from '../../../src/config/mapStyle';
 import type { MapViewProps } from '../../../src/device/map';
 import {
   clampZoom,
+  getScreenCenter,
   toPosition,
-  toScreenPoint,
   type Camera,
   type ScreenPoint,
   type Size,
@@ -31,7 +31,7 @@ function transformCamera(
   zoomDelta: number,
 ): Camera {
   const zoom = clampZoom(viewport.camera.zoom + zoomDelta);
-  const center = toScreenPoint(viewport, viewport.camera.center);
+  const center = getScreenCenter(viewport);
   const centeredOnPivot = { ...viewport, camera: { center: toPosition(viewport, from), zoom } };
   const mirroredPoint = { x: 2 * center.x - to.x, y: 2 * center.y - to.y };
   return { center: toPosition(centeredOnPivot, mirroredPoint), zoom };

@@ -25,7 +25,7 @@ interface MapCalloutProps {
   items: CalloutItem[];
 }
 
-const WIDTH = 272;
+const WIDTH = 296;
 const ROW_HEIGHT = 62;
 /** Half a row stays visible, which shows that the list scrolls. */
 const MAX_HEIGHT = 3.5 * ROW_HEIGHT;

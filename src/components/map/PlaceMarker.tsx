@@ -5,7 +5,7 @@ import { mapColors } from '../../config/mapStyle';
 import { getSymbolIcon } from '../../config/symbols';
 import { colors, fonts, radii, sizes } from '../../config/theme';
 import type { MapMarker } from '../../device/map';
-import { getLabelWidth, LABEL_HEIGHT, LABEL_OFFSET } from '../../domain/map/labels';
+import { LABEL_HEIGHT, LABEL_OFFSET, type MarkerLabel } from '../../domain/map/labels';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -16,7 +16,7 @@ interface PlaceMarkerProps {
   /** Null draws the neutral disc of a cluster that spans several tours. */
   appearance: { color: string; symbol: string } | null;
   placeCount?: number;
-  label?: string | null;
+  label?: MarkerLabel;
   isSelected?: boolean;
 }
 
@@ -24,10 +24,18 @@ function formatCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
 }
 
+/** The distance from the left edge of the marker's box to the center of its disc. */
+function getAnchorX(label: MarkerLabel | undefined): number {
+  return Math.max(CENTER, -(label?.left ?? 0));
+}
+
 export function PlaceMarker({ appearance, placeCount = 1, label, isSelected }: PlaceMarkerProps) {
+  const anchorX = getAnchorX(label);
   return (
-    <View aria-hidden style={styles.container}>
-      <View style={[styles.halo, isSelected && styles.selectedHalo]}>
+    <View aria-hidden>
+      <View
+        style={[styles.halo, isSelected && styles.selectedHalo, { marginLeft: anchorX - CENTER }]}
+      >
         {appearance ? (
           <View style={[styles.disc, { backgroundColor: appearance.color }]}>
             <Icon
@@ -52,8 +60,13 @@ export function PlaceMarker({ appearance, placeCount = 1, label, isSelected }: P
         )}
       </View>
       {label ? (
-        <Text allowFontScaling={false} numberOfLines={1} align="center" style={styles.label}>
-          {label}
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          align="center"
+          style={[styles.label, { marginLeft: anchorX + label.left, width: label.width }]}
+        >
+          {label.text}
         </Text>
       ) : null}
     </View>
@@ -63,20 +76,21 @@ export function PlaceMarker({ appearance, placeCount = 1, label, isSelected }: P
 export function createMarkerContent(
   props: PlaceMarkerProps,
 ): Pick<MapMarker, 'content' | 'contentKey' | 'size' | 'anchor'> {
-  const width = Math.max(MARKER_BOX_SIZE, props.label ? getLabelWidth(props.label) : 0);
-  const height = props.label ? CENTER + LABEL_OFFSET + LABEL_HEIGHT : MARKER_BOX_SIZE;
+  const { label } = props;
+  const anchorX = getAnchorX(label);
+  const width = anchorX + Math.max(CENTER, label ? label.left + label.width : 0);
+  const height = label ? CENTER + LABEL_OFFSET + LABEL_HEIGHT : MARKER_BOX_SIZE;
   return {
     content: <PlaceMarker {...props} />,
     contentKey: JSON.stringify(props),
     size: { width, height },
-    anchor: { x: width / 2, y: CENTER },
+    anchor: { x: anchorX, y: CENTER },
   };
 }
 
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center' },
   halo: { ...centered, width: MARKER_BOX_SIZE, height: MARKER_BOX_SIZE, borderRadius: CENTER },
   selectedHalo: { backgroundColor: mapColors.halo },
   disc: {
@@ -104,7 +118,6 @@ const styles = StyleSheet.create({
   },
   badgeCount: { fontFamily: fonts.bold, fontSize: 10, lineHeight: 13 },
   label: {
-    alignSelf: 'stretch',
     marginTop: LABEL_OFFSET - CENTER,
     fontFamily: fonts.bold,
     fontSize: 12,

@@ -64,7 +64,7 @@ export function RouteMap({ ref, tour, legs, padding = NO_PADDING, ...props }: Ro
     places,
     clusterRadius: ROUTE_CLUSTER_RADIUS,
     selectedPlace: places.find(({ id }) => id === props.selectedPlaceId),
-    describeGroup: ({ firstPlace }) => ({ ...firstPlace, color: getColor(firstPlace) }),
+    describeGroup: ([firstPlace]) => ({ ...firstPlace, color: getColor(firstPlace) }),
     onPlacePress: (place) => props.onPlacePress?.(place),
   });
 

@@ -2,28 +2,27 @@ import { useMemo, useState } from 'react';
 
 import type { MapMarker } from '../../device/map';
 import {
-  createSingleGroup,
   getExpansionZoom,
-  indexPlaces,
-  listClusterPlaces,
+  projectPlaces,
   selectPlaceGroups,
   type MapPlace,
   type PlaceGroup,
 } from '../../domain/map/clusters';
 import { fitCluster } from '../../domain/map/fit';
-import { selectLabelIds } from '../../domain/map/labels';
+import { layoutLabels } from '../../domain/map/labels';
 import { toScreenPoint } from '../../domain/map/viewport';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { playHaptic } from '../haptics';
 import { createMarkerContent } from './PlaceMarker';
 import { useDetailWindow, type MapCamera } from './useMapCamera';
 
-const WINDOW_MARGIN = 64;
+/** Keeps the clusters that the window's edge cuts through off the screen. */
+const WINDOW_MARGIN = 96;
 /** A marker this near to a cluster, in points, covers it. */
 const COVER_DISTANCE = 8;
 
 /** How a marker for one place, or for several places of one tour, looks. */
-export interface GroupDescription {
+interface GroupDescription {
   color: string;
   symbol: string;
   name: string;
@@ -39,9 +38,9 @@ interface PlaceMarkerOptions<Item extends MapPlace> {
   onClusterPress?: () => void;
 }
 
-function getAccessibilityLabel(group: PlaceGroup, name: string): string {
-  if (group.placeCount === 1) return name;
-  return group.isSingleTour ? `${group.placeCount} places: ${name}` : `${group.placeCount} places`;
+function getAccessibilityLabel(placeCount: number, name: string): string {
+  if (placeCount === 1) return name;
+  return name ? `${placeCount} places: ${name}` : `${placeCount} places`;
 }
 
 /**
@@ -53,58 +52,62 @@ export function usePlaceMarkers<Item extends MapPlace>(options: PlaceMarkerOptio
   const { viewport } = camera;
   const showLabels = useSettingsStore((settings) => settings.showLabels);
   const window = useDetailWindow(viewport, WINDOW_MARGIN);
-  const index = useMemo(() => indexPlaces(places, clusterRadius), [places, clusterRadius]);
-  const groups = useMemo(() => (window ? selectPlaceGroups(index, window) : []), [index, window]);
+  const projectedPlaces = useMemo(() => projectPlaces(places), [places]);
+  const groups = useMemo(
+    () => (window ? selectPlaceGroups(projectedPlaces, window, clusterRadius) : []),
+    [projectedPlaces, window, clusterRadius],
+  );
   const [list, setList] = useState<{ source: readonly Item[]; places: Item[] } | null>(null);
   const listedPlaces = list?.source === places ? list.places : [];
   const closeList = () => setList(null);
   if (!viewport) return { markers: [], listedPlaces, closeList };
 
-  const selectedGroup = selectedPlace && createSingleGroup(selectedPlace);
+  const selectedGroups: PlaceGroup<Item>[] = selectedPlace ? [[selectedPlace]] : [];
   const otherGroups = groups.filter(
-    (group) => group.placeCount > 1 || group.firstPlace.id !== selectedPlace?.id,
+    (group) => group.length > 1 || group[0].id !== selectedPlace?.id,
   );
-  const entries = [...(selectedGroup ? [selectedGroup] : []), ...otherGroups].map((group) => {
+  const entries = [...selectedGroups, ...otherGroups].map((group) => {
+    const [firstPlace] = group;
+    const isSingleTour = group.every(({ tourId }) => tourId === firstPlace.tourId);
     const { name, color, symbol } = describeGroup(group);
     return {
       group,
-      id: `${group.placeCount > 1 ? 'cluster' : 'place'}:${group.firstPlace.id}`,
-      text: group.isSingleTour ? name : '',
-      appearance: group.isSingleTour ? { color, symbol } : null,
-      ...toScreenPoint(viewport, group.position),
+      id: `${group.length > 1 ? 'cluster' : 'place'}:${firstPlace.id}`,
+      text: isSingleTour ? name : '',
+      appearance: isSingleTour ? { color, symbol } : null,
+      isSelected: selectedGroups.includes(group),
+      ...toScreenPoint(viewport, firstPlace),
     };
   });
-  const labelIds = selectLabelIds(showLabels ? entries : []);
+  const labelById = layoutLabels(showLabels ? entries : [], viewport.size.width);
 
-  function handlePress(pressed: (typeof entries)[number]) {
+  const handlePress = (pressed: (typeof entries)[number]) => {
     playHaptic('light');
     closeList();
     // The selected place is drawn over its own cluster, which must stay reachable.
     const coveredCluster = entries.find(
       ({ group, x, y }) =>
-        group.placeCount > 1 && Math.hypot(x - pressed.x, y - pressed.y) < COVER_DISTANCE,
+        group.length > 1 && Math.hypot(x - pressed.x, y - pressed.y) < COVER_DISTANCE,
     );
-    const { group } = (pressed.group === selectedGroup && coveredCluster) || pressed;
-    if (group.clusterId === null) return options.onPlacePress(group.firstPlace);
+    const { group } = coveredCluster ?? pressed;
+    if (group.length === 1) return options.onPlacePress(group[0]);
 
     options.onClusterPress?.();
-    const clusterPlaces = listClusterPlaces(index, group.clusterId);
-    const zoom = getExpansionZoom(index, group.clusterId);
-    if (zoom === null) setList({ source: places, places: clusterPlaces });
-    else if (viewport) camera.animateCamera(fitCluster(clusterPlaces, zoom, viewport));
-  }
+    const zoom = getExpansionZoom(group, clusterRadius);
+    if (zoom === null) setList({ source: places, places: group });
+    else camera.animateCamera(fitCluster(group, zoom, viewport));
+  };
 
   const markers = entries.map((entry): MapMarker => {
-    const { id, group, text, appearance } = entry;
-    const isSelected = group === selectedGroup;
-    const label = labelIds.has(id) ? text : null;
+    const { id, group, text, appearance, isSelected } = entry;
+    const placeCount = group.length;
     return {
       id,
-      position: group.position,
-      accessibilityLabel: getAccessibilityLabel(group, text),
+      position: group[0],
+      accessibilityLabel: getAccessibilityLabel(placeCount, text),
       zIndex: isSelected ? 3 : 1,
       onPress: () => handlePress(entry),
-      ...createMarkerContent({ appearance, placeCount: group.placeCount, label, isSelected }),
+      ...createMarkerContent({ appearance, placeCount, label: labelById.get(id), isSelected }),
     };
   });
 

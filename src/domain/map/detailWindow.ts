@@ -1,3 +1,4 @@
+import type { WorldPoint } from '../geo/mercator';
 import { getWorldRect, getWorldSize, type Viewport, type WorldRect } from './viewport';
 
 /** The area around the viewport for which overlays are selected, and the zoom they are made for. */
@@ -31,4 +32,8 @@ export function getDetailWindow(viewport: Viewport, margin: number): DetailWindo
 export function intersectsWindow(window: WorldRect, rect: WorldRect): boolean {
   if (rect.maxY < window.minY || rect.minY > window.maxY) return false;
   return rect.minX + Math.ceil(window.minX - rect.maxX) <= window.maxX;
+}
+
+export function isInWindow(window: WorldRect, { x, y }: WorldPoint): boolean {
+  return y >= window.minY && y <= window.maxY && x + Math.ceil(window.minX - x) <= window.maxX;
 }

@@ -1,9 +1,9 @@
 import { projectPoint, type WorldPoint } from '../geo/mercator';
 import type { Waypoint } from '../records';
-import { intersectsWindow, type DetailWindow } from './detailWindow';
+import { isInWindow, type DetailWindow } from './detailWindow';
 import { getWorldSize } from './viewport';
 
-export interface ProjectedWaypoint extends WorldPoint {
+interface ProjectedWaypoint extends WorldPoint {
   waypoint: Waypoint;
 }
 
@@ -31,9 +31,7 @@ function keepFirstPerCell(dots: ProjectedWaypoint[], cellCount: number): Project
 
 /** Thins the dots inside `window` evenly, to at most `MAX_DOT_COUNT`. */
 export function selectDots(dots: readonly ProjectedWaypoint[], window: DetailWindow): Waypoint[] {
-  let selectedDots = dots.filter(({ x, y }) =>
-    intersectsWindow(window, { minX: x, minY: y, maxX: x, maxY: y }),
-  );
+  let selectedDots = dots.filter((dot) => isInWindow(window, dot));
   let cellSize = MIN_CELL_SIZE;
   do {
     selectedDots = keepFirstPerCell(selectedDots, Math.ceil(getWorldSize(window.zoom) / cellSize));

@@ -4,9 +4,11 @@ import { projectPoint, unprojectPoint } from '../geo/mercator';
 import {
   clampZoom,
   getMetersPerPoint,
+  getScreenCenter,
   getWorldSize,
   MIN_ZOOM,
   TILE_SIZE,
+  toPosition,
   type Camera,
   type MapFrame,
   type Viewport,
@@ -63,9 +65,11 @@ function mergeBoundsFrom(west: number, boxes: readonly Bounds[], maxSpan: number
 /**
  * Fits all `boxes`, the short way around the globe. When they are wider than the map at its
  * minimum zoom, it fits as many as possible, since their common center may show none of them.
+ * They stay clear of the lowest `bottomInset` points of the unpadded area.
  */
-export function fitAllBounds(boxes: readonly Bounds[], frame: MapFrame): Camera {
-  const maxSpan = (360 * frame.size.width) / getWorldSize(MIN_ZOOM);
+export function fitAllBounds(boxes: readonly Bounds[], frame: MapFrame, bottomInset = 0): Camera {
+  const { size, padding } = frame;
+  const maxSpan = (360 * (size.width - FIT_MARGIN)) / getWorldSize(MIN_ZOOM);
   // Rounding limits the candidates for the western edge to 72, whatever the number of boxes.
   const westByBand = new Map<number, number>();
   for (const { west } of boxes) {
@@ -79,7 +83,9 @@ export function fitAllBounds(boxes: readonly Bounds[], frame: MapFrame): Camera 
     .map((west) => mergeBoundsFrom(west, boxes, maxSpan))
     .filter(({ boxCount }) => boxCount > 0)
     .sort((first, second) => second.boxCount - first.boxCount);
-  return fitBounds(best?.bounds ?? boxes[0] ?? null, frame);
+  const insetFrame = { size, padding: { ...padding, bottom: padding.bottom + bottomInset } };
+  const camera = fitBounds(best?.bounds ?? boxes[0] ?? null, insetFrame);
+  return { ...camera, center: toPosition({ ...insetFrame, camera }, getScreenCenter(frame)) };
 }
 
 /** Fits a cluster's `positions`, at `expansionZoom` or more, and always nearer than `viewport`. */

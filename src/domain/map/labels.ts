@@ -10,7 +10,14 @@ const CHARACTER_WIDTH = { narrow: 7.2, capital: 9, wide: 13 };
 /** CJK scripts and emoji begin here. */
 const FIRST_WIDE_CODE_POINT = 0x2e80;
 
-export interface LabelCandidate extends ScreenPoint {
+export interface MarkerLabel {
+  text: string;
+  /** From the marker's center. */
+  left: number;
+  width: number;
+}
+
+interface LabelCandidate extends ScreenPoint {
   id: string;
   text: string;
 }
@@ -29,7 +36,7 @@ function getCharacterWidth(character: string): number {
 }
 
 /** An estimate for bold 12 pt text, because a marker's size must be known before its layout. */
-export function getLabelWidth(text: string): number {
+function getLabelWidth(text: string): number {
   const textWidth = [...text].reduce((sum, character) => sum + getCharacterWidth(character), 0);
   return Math.min(MAX_LABEL_WIDTH, Math.ceil(textWidth) + LABEL_PADDING);
 }
@@ -44,8 +51,18 @@ function isOverlapping(first: Box, second: Box): boolean {
   );
 }
 
-/** Returns the ids whose label covers no marker and no label of an earlier candidate. */
-export function selectLabelIds(candidates: readonly LabelCandidate[]): Set<string> {
+/** Moves a label sideways to keep it on the screen, as long as it still lies under its marker. */
+function getLabelShift(x: number, labelWidth: number, screenWidth: number): number {
+  const halfWidth = labelWidth / 2;
+  const shift = Math.max(halfWidth, Math.min(screenWidth - halfWidth, x)) - x;
+  return Math.abs(shift) <= halfWidth ? Math.round(shift) : 0;
+}
+
+/** Returns, by id, the labels that cover no marker and no label of an earlier candidate. */
+export function layoutLabels(
+  candidates: readonly LabelCandidate[],
+  screenWidth: number,
+): Map<string, MarkerLabel> {
   const occupiedBoxes: Box[] = candidates.map(({ id, x, y }) => ({
     id,
     left: x - MARKER_RADIUS,
@@ -53,13 +70,14 @@ export function selectLabelIds(candidates: readonly LabelCandidate[]): Set<strin
     width: 2 * MARKER_RADIUS,
     height: 2 * MARKER_RADIUS,
   }));
-  const labelIds = new Set<string>();
+  const labelById = new Map<string, MarkerLabel>();
   for (const { id, text, x, y } of candidates) {
     const width = getLabelWidth(text);
-    const box = { id, left: x - width / 2, top: y + LABEL_OFFSET, width, height: LABEL_HEIGHT };
+    const left = getLabelShift(x, width, screenWidth) - width / 2;
+    const box = { id, left: x + left, top: y + LABEL_OFFSET, width, height: LABEL_HEIGHT };
     if (text === '' || occupiedBoxes.some((other) => isOverlapping(box, other))) continue;
     occupiedBoxes.push(box);
-    labelIds.add(id);
+    labelById.set(id, { text, left, width });
   }
-  return labelIds;
+  return labelById;
 }

@@ -58,7 +58,7 @@ export function getMetersPerPoint({ center, zoom }: Camera): number {
   return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(toRadians(center.lat))) / getWorldSize(zoom);
 }
 
-function getScreenCenter({ size, padding }: MapFrame): ScreenPoint {
+export function getScreenCenter({ size, padding }: MapFrame): ScreenPoint {
   return { x: size.width / 2, y: (size.height + padding.top - padding.bottom) / 2 };
 }
 

@@ -18,7 +18,7 @@ import type { MapFrame, Padding } from '../../domain/map/viewport';
 import type { TourSummary } from '../../domain/route/summary';
 import { useFilterStore } from '../../stores/filterStore';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { MapControls } from './MapControls';
+import { CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { useCalloutItems } from './useCalloutItems';
 
 const HIGHLIGHT_EXTRA_WIDTH = 2;
@@ -40,17 +40,14 @@ export function LogbookMap({ tourById, layers, padding }: LogbookMapProps) {
   const lineWidth = useSettingsStore((settings) => settings.lineWidth);
   const { createPlaceItem, createTourItem } = useCalloutItems();
   const getTour = ({ tourId }: { tourId: string }) => tourById.get(tourId)!;
-  const camera = useMapCamera(
-    padding,
-    useCallback(
-      (frame: MapFrame) =>
-        fitAllBounds(
-          layers.lines.map((line) => line.bounds),
-          frame,
-        ),
-      [layers],
-    ),
+  const getFitCamera = useCallback(
+    (frame: MapFrame) => {
+      const boxes = layers.lines.map((line) => line.bounds);
+      return fitAllBounds(boxes, frame, CONTROLS_HEIGHT);
+    },
+    [layers],
   );
+  const camera = useMapCamera(padding, getFitCamera);
   const window = useDetailWindow(camera.viewport, LINE_WINDOW_MARGIN);
   const parts = useMemo(
     () => (window ? selectLogbookParts(layers.lines, window) : []),
@@ -69,10 +66,12 @@ export function LogbookMap({ tourById, layers, padding }: LogbookMapProps) {
     places: layers.places,
     clusterRadius: LOGBOOK_CLUSTER_RADIUS,
     selectedPlace,
-    describeGroup: ({ firstPlace, placeCount }) =>
-      placeCount > 1
-        ? getTour(firstPlace)
-        : { ...firstPlace, color: firstPlace.color ?? getTour(firstPlace).color },
+    describeGroup(group) {
+      const [firstPlace] = group;
+      const tour = getTour(firstPlace);
+      const isWholeTour = group.length > 1 && group.length === tour.placeCount;
+      return isWholeTour ? tour : { ...firstPlace, color: firstPlace.color ?? tour.color };
+    },
     onPlacePress: (place) => setSelection({ type: 'place', placeId: place.id }),
     onClusterPress: () => setSelection({ type: 'none' }),
   });

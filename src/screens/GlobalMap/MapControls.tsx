@@ -5,8 +5,10 @@ import { IconButton } from '../../components/IconButton';
 import { OptionSheet } from '../../components/OptionSheet';
 import type { IconName } from '../../config/icons';
 import { MAP_STYLE_LABELS, MAP_STYLES, type MapStyle } from '../../config/settings';
-import { spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
+
+export const CONTROLS_HEIGHT = 2 * sizes.touchTarget + spacing.md;
 
 const STYLE_DETAILS: Record<MapStyle, { icon: IconName; subtitle: string }> = {
   standard: { icon: 'map-outline', subtitle: 'A quiet map that lets your routes stand out' },

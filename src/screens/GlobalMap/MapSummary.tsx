@@ -57,7 +57,7 @@ export function MapSummary({ status, tours, isLogbookEmpty, hasRoutes, onRetry }
         isCompact
         icon="earth"
         title="No tours yet"
-        message="Every tour you log appears here, in its own colour."
+        message="Every tour you log appears here."
       >
         <Button label="New tour" icon="plus" onPress={() => navigation.navigate('TourEdit')} />
       </EmptyState>

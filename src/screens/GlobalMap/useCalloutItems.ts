@@ -12,8 +12,9 @@ function formatTourDates({ startDate, endDate }: TourSummary): string | null {
   return startDate || endDate ? formatDateRange(startDate, endDate) : null;
 }
 
-function joinDetails(...details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
+/** `lastDetail` gets no-break spaces, so that a long subtitle wraps between the two. */
+function joinDetails(firstDetail: string | null, lastDetail: string | null): string {
+  return [firstDetail, lastDetail?.replaceAll(' ', '\u00A0')].filter(Boolean).join(' · ');
 }
 
 export function useCalloutItems() {

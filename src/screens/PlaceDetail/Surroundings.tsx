@@ -87,7 +87,9 @@ export function Surroundings(props: SurroundingsProps) {
         colors={FADE_COLORS}
         style={[styles.overlay, { top: height - PADDING.bottom }]}
       />
-      <View style={[styles.overlay, { top: getCenterY(height) - MARKER_BOX_SIZE / 2 }]}>
+      <View
+        style={[styles.overlay, styles.marker, { top: getCenterY(height) - MARKER_BOX_SIZE / 2 }]}
+      >
         <PlaceMarker appearance={{ color, symbol: place.symbol }} isSelected />
       </View>
     </View>
@@ -96,5 +98,6 @@ export function Surroundings(props: SurroundingsProps) {
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden', backgroundColor: colors.heroEnd },
+  marker: { alignItems: 'center' },
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

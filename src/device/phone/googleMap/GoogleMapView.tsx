@@ -46,6 +46,7 @@ function MeasuredMapView({
   const targetCameraRef = useRef(initialCamera);
   const [camera, setCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
+  const [areTilesLoaded, setAreTilesLoaded] = useState(false);
   const isMotionReduced = useReducedMotion();
 
   const reportCamera = useEffectEvent(() => onCameraIdle?.(camera, size));
@@ -55,6 +56,12 @@ function MeasuredMapView({
   useEffect(() => {
     if (isReady) mapRef.current?.setCamera(toGoogleCamera(targetCameraRef.current));
   }, [isReady, top, bottom]);
+
+  // Cached tiles can load before the padding and the camera above have been applied.
+  const reportTilesLoad = useEffectEvent(() => onTilesLoad?.());
+  useEffect(() => {
+    if (isReady && areTilesLoaded) reportTilesLoad();
+  }, [isReady, areTilesLoaded]);
 
   useImperativeHandle(ref, () => ({
     animateCamera(targetCamera) {
@@ -97,7 +104,7 @@ function MeasuredMapView({
       showsIndoors={false}
       poiClickEnabled
       onMapReady={() => setIsReady(true)}
-      onMapLoaded={onTilesLoad}
+      onMapLoaded={() => setAreTilesLoaded(true)}
       onRegionChangeStart={(_, { isGesture }) => {
         if (isReady) onCameraMoveStart?.(isGesture === true);
       }}

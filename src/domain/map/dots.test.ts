@@ -1,0 +1,20 @@
+import { buildWaypoint } from '../../../test/factories';
+import { buildWindow, ZOOM_LEVELS } from '../../../test/mapWindow';
+import { projectDots, selectDots } from './dots';
+
+const CENTER = { lat: 47.5, lon: 11.5 };
+
+test('a waypoint with hidden: false wins its cell over a hidden one', () => {
+  const waypoints = [buildWaypoint(CENTER), buildWaypoint({ ...CENTER, hidden: false })];
+  expect(selectDots(projectDots(waypoints, true), buildWindow(CENTER, 12))).toEqual([waypoints[1]]);
+});
+
+test('10,000 waypoints yield at most 300 dots at every zoom', () => {
+  const waypoints = Array.from({ length: 10_000 }, (_, index) =>
+    buildWaypoint({ lat: 47.5 + Math.floor(index / 100) / 1000, lon: 11.5 + (index % 100) / 1000 }),
+  );
+  const dots = projectDots(waypoints, true);
+  const counts = ZOOM_LEVELS.map((zoom) => selectDots(dots, buildWindow(CENTER, zoom)).length);
+  expect(Math.max(...counts)).toBeLessThanOrEqual(300);
+  expect(Math.min(...counts)).toBeGreaterThan(0);
+});

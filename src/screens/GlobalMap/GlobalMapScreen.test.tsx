@@ -1,0 +1,97 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildPlaces, buildTour } from '../../../test/factories';
+import { getCurrentRoute, renderApp } from '../../../test/renderApp';
+import { toggleFacetValue } from '../../stores/filterStore';
+import { updateSettings } from '../../stores/settingsStore';
+
+const alps = buildTour({ name: 'Alps', type: 'bike', color: '#EF4444' });
+const coast = buildTour({ name: 'Coast', type: 'car', color: '#3B82F6' });
+const MUNICH = { name: 'Munich', lat: 48, lon: 11 };
+const places = [
+  ...buildPlaces(alps.id, [MUNICH, { name: 'Freising', lat: 48, lon: 11.2 }]),
+  ...buildPlaces(coast.id, [
+    { name: 'Brest', lat: 48.4, lon: -4.5, color: '#22C55E' },
+    { name: 'Porto', lat: 41.1, lon: -8.6, arrivedAt: '2024-08-03T23:30:00.000Z' },
+  ]),
+];
+
+async function renderGlobalMap(records = { tours: [alps, coast], places }) {
+  const { device } = await renderApp({ route: 'GlobalMap', records });
+  await screen.findAllByTestId('map-marker');
+  return device.map;
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('the totals follow the chosen unit', async () => {
+  updateSettings({ unit: 'mi' });
+  await renderGlobalMap({ tours: [alps], places: places.slice(0, 2) });
+  expect(screen.getByLabelText('9.2 mi')).toBeOnTheScreen();
+});
+
+test("a place's color overrides its tour's", async () => {
+  const { markers } = (await renderGlobalMap()).getView();
+  const marker = markers.find(({ accessibilityLabel }) => accessibilityLabel === 'Brest');
+  expect(marker.content.props.appearance.color).toBe('#22C55E');
+});
+
+test("a callout shows the day of arrival in the place's time zone", async () => {
+  await renderGlobalMap();
+  pressButton('Porto');
+  expect(screen.getByText('Coast · 4 Aug 2024')).toBeOnTheScreen();
+});
+
+test('a pressed cluster opens into its places', async () => {
+  await renderGlobalMap();
+  pressButton('2 places: Alps');
+  expect(screen.getByRole('button', { name: 'Freising' })).toBeOnTheScreen();
+});
+
+test('a cluster on one coordinate lists its places, and each leads to its screen', async () => {
+  const [hotel] = buildPlaces(coast.id, [{ ...MUNICH, name: 'Hotel' }]);
+  await renderGlobalMap({ tours: [alps, coast], places: [places[0], hotel] });
+  pressButton('2 places');
+  pressButton(/^Hotel, Coast/);
+  expect(getCurrentRoute()).toMatchObject({ name: 'PlaceDetail', params: { placeId: hotel.id } });
+});
+
+test('a pressed line is highlighted, and the others are dimmed', async () => {
+  const map = await renderGlobalMap();
+  act(() => map.getView().onPress({ lat: 44.8, lon: -6.7 }, null));
+  expect(map.getView().lines).toMatchObject([
+    { color: coast.color, width: 6 },
+    { color: 'rgba(239, 68, 68, 0.35)', width: 4 },
+  ]);
+});
+
+test('the filter removes lines, and fits the rest after a gesture', async () => {
+  const map = await renderGlobalMap();
+  act(() => map.getView().onCameraMoveStart(true));
+  act(() => toggleFacetValue('type', 'bike'));
+  expect(map.getView().lines).toMatchObject([{ color: alps.color }]);
+  expect(map.getView().camera.center.lon).toBeCloseTo(11.1);
+});
+
+test('a filter without results can be cleared', async () => {
+  await renderGlobalMap();
+  act(() => toggleFacetValue('type', 'boat'));
+  pressButton('Clear filter');
+  expect(screen.getByLabelText('2 tours')).toBeOnTheScreen();
+});
+
+test('the style switch changes the map', async () => {
+  const map = await renderGlobalMap();
+  pressButton('Map style');
+  fireEvent.press(await screen.findByText('Hybrid'));
+  expect(map.getView().mapStyle).toBe('hybrid');
+});
+
+test('an empty logbook leads to a new tour', async () => {
+  await renderApp({ route: 'GlobalMap' });
+  await screen.findByText('Every tour you log appears here.');
+  pressButton('New tour');
+  expect(getCurrentRoute().name).toBe('TourEdit');
+});
