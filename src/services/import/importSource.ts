@@ -11,6 +11,9 @@ import { checkFileSize, parseImportFile } from './parseImportFile';
 
 const PARSE_SHARE = 0.8;
 
+/** Messengers put these around text that was sent as code. */
+const CODE_FENCES = /^```(json)?|```$/g;
+
 export interface ImportSource {
   /** A pasted payload counts as `qr`, and pasted JSON as `text`. */
   kind: 'file' | 'text' | 'qr';
@@ -41,7 +44,7 @@ export function createQrSource(text: string): ImportSource | null {
 }
 
 export function createPastedSource(pastedText: string): ImportSource {
-  const text = pastedText.trim();
+  const text = pastedText.trim().replace(CODE_FENCES, '').trim();
   return (
     createQrSource(text) ?? {
       kind: 'text',

@@ -9,6 +9,7 @@ import { createValueError, ImportError } from './ImportError';
 import { NORMALIZERS, normalizeInstant, type JsonObject } from './normalizeRecord';
 
 const OPTIONAL_COLLECTIONS: readonly Collection[] = ['waypoints', 'diary'];
+const NUMBER_FIELDS = ['order', 'seq', 'lat', 'lon'];
 const RECORDS_PER_CHECKPOINT = 50;
 
 const headerSchema = object({ exportedAt: instantSchema });
@@ -19,10 +20,13 @@ function isJsonObject(value: unknown): value is JsonObject {
 
 function checkFormatVersion(version: unknown): void {
   if (version === FORMAT_VERSION) return;
+  if (version === undefined) {
+    throw new ImportError('This isn’t a Wendlog export: it has no formatVersion.', 'formatVersion');
+  }
   const isNewer = typeof version === 'number' && version > FORMAT_VERSION;
   const rule = isNewer
     ? 'This file comes from a newer version of Wendlog. Update the app to import it.'
-    : `This isn’t a Wendlog export, where it is the number ${FORMAT_VERSION}.`;
+    : `In a Wendlog export it is the number ${FORMAT_VERSION}.`;
   throw createValueError('formatVersion', version, rule);
 }
 
@@ -52,7 +56,10 @@ async function parseCollection(
     const error = findRecordError(collection, record, knownIds);
     if (error) {
       const writtenValue = error.path === error.field ? source[error.field] : error.value;
-      throw createValueError(`${collection}[${index}].${error.path}`, writtenValue, error.message);
+      const isQuotedNumber =
+        NUMBER_FIELDS.includes(error.field) && typeof writtenValue === 'string';
+      const rule = isQuotedNumber ? 'It must be a number, not text.' : error.message;
+      throw createValueError(`${collection}[${index}].${error.path}`, writtenValue, rule);
     }
     knownIds.set(record.id, collection);
     items[index] = record;

@@ -1,0 +1,151 @@
+import { subDays } from 'date-fns';
+
+import { createTestDatabase } from '../../test/database';
+import { createFakeFiles } from '../../test/fakes/files';
+import { buildTourFixture, dumpTables, exportRecords, mergeRecords } from '../../test/transfer';
+import { listDeletedItems } from '../db/deletedRecords';
+import { updateSyncState } from '../db/syncState';
+import type { RecordSet } from '../domain/records';
+import { getRetentionCutoff } from '../domain/retention';
+import { deleteAllData, purgeExpiredRecords } from './cleanup';
+import { applyPatches } from './edits';
+import { exportLogbook } from './export/exportLogbook';
+
+const { tour, start, end, tourEntry, placeEntry, records } = buildTourFixture();
+
+function tombstone<Item>(record: Item, ageDays: number) {
+  return { ...record, deleted: true, updatedAt: subDays(new Date(), ageDays).toISOString() };
+}
+
+async function createSyncedDatabase(logbook: RecordSet) {
+  const database = await createTestDatabase(logbook);
+  await updateSyncState(database, { userId: 'user-1' });
+  return database;
+}
+
+describe('deleteAllData', () => {
+  test('leaves a device that has never synced as it was installed', async () => {
+    const database = await createTestDatabase({ ...records, places: [start, tombstone(end, 1)] });
+
+    await deleteAllData(database, createFakeFiles());
+
+    expect(await dumpTables(database)).toEqual(await dumpTables(await createTestDatabase()));
+  });
+
+  test('tombstones the tours of a device that has synced', async () => {
+    const database = await createSyncedDatabase(records);
+
+    await deleteAllData(database, createFakeFiles());
+
+    expect((await dumpTables(database)).tours).toMatchObject([{ id: tour.id, deleted: 1 }]);
+  });
+
+  test('can be undone on a device that has synced', async () => {
+    const database = await createSyncedDatabase(records);
+
+    await applyPatches(database, (await deleteAllData(database, createFakeFiles())) ?? {});
+
+    expect(await exportRecords(database)).toEqual({
+      ...records,
+      tours: [{ ...tour, updatedAt: expect.any(String) }],
+    });
+  });
+
+  test('is reversed by merging an export on a device that has synced', async () => {
+    const database = await createSyncedDatabase(records);
+    await deleteAllData(database, createFakeFiles());
+
+    await mergeRecords(database, records);
+
+    expect(await exportRecords(database)).toEqual({
+      ...records,
+      tours: [{ ...tour, updatedAt: expect.any(String) }],
+    });
+  });
+
+  test('leaves no draft behind tombstones', async () => {
+    const database = await createSyncedDatabase(records);
+    await database.run(`INSERT INTO diary_drafts VALUES (?, '{}')`, [tour.id]);
+
+    await deleteAllData(database, createFakeFiles());
+
+    expect(await dumpTables(database)).not.toHaveProperty('diary_drafts');
+  });
+
+  test('removes the last export from the cache', async () => {
+    const database = await createTestDatabase(records);
+    const files = createFakeFiles();
+    await exportLogbook(database, files);
+
+    await deleteAllData(database, files);
+
+    expect(files.outgoingChunksByName.size).toBe(0);
+  });
+});
+
+describe('purgeExpiredRecords', () => {
+  test('erases an expired tour with its children and derived data', async () => {
+    const database = await createTestDatabase({ ...records, tours: [tombstone(tour, 91)] });
+
+    await purgeExpiredRecords(database);
+
+    expect(await dumpTables(database)).toEqual(await dumpTables(await createTestDatabase()));
+  });
+
+  test('erases an expired place with its entries, and keeps the waypoints after it', async () => {
+    const places = [tombstone(start, 91), tombstone(end, 91)];
+    const database = await createTestDatabase({ ...records, places });
+
+    await purgeExpiredRecords(database);
+
+    const tables = await dumpTables(database);
+    expect(tables).not.toHaveProperty('places');
+    expect(tables).toMatchObject({ waypoints: { length: 2 }, diary: [{ id: tourEntry.id }] });
+  });
+
+  test.each([
+    [
+      'a tombstone of 89 days',
+      () => createTestDatabase({ ...records, tours: [tombstone(tour, 89)] }),
+    ],
+    [
+      'an expired tombstone on a synced device',
+      () => createSyncedDatabase({ ...records, tours: [tombstone(tour, 91)] }),
+    ],
+  ])('keeps %s', async (_, createDatabase) => {
+    const database = await createDatabase();
+    const tablesBefore = await dumpTables(database);
+
+    await purgeExpiredRecords(database);
+
+    expect(await dumpTables(database)).toEqual(tablesBefore);
+  });
+});
+
+describe('listDeletedItems', () => {
+  async function listDeletedIds(changes: Partial<RecordSet>) {
+    const database = await createTestDatabase({ ...records, ...changes });
+    const items = await listDeletedItems(database, getRetentionCutoff(Date.now()));
+    return items.map((item) => item.record.id);
+  }
+
+  test('lists the latest deletion first', async () => {
+    const diary = [tombstone(tourEntry, 9), tombstone(placeEntry, 1)];
+
+    expect(await listDeletedIds({ places: [tombstone(start, 5), end], diary })).toEqual([
+      placeEntry.id,
+      start.id,
+      tourEntry.id,
+    ]);
+  });
+
+  test('leaves out what is older than 90 days', async () => {
+    expect(await listDeletedIds({ tours: [tombstone(tour, 91)] })).toEqual([]);
+  });
+
+  test('leaves out a record whose parent is deleted too', async () => {
+    const changes = { places: [start, tombstone(end, 1)], diary: [tombstone(placeEntry, 2)] };
+
+    expect(await listDeletedIds(changes)).toEqual([end.id]);
+  });
+});
