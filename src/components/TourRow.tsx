@@ -21,7 +21,7 @@ interface TourRowProps {
   onPress?: () => void;
   /** False under a heading that already names the year. */
   hasYear?: boolean;
-  /** Replaces the plain name, for example with highlighted matches. */
+  /** Replaces the plain name, for example with highlighted matches. It is never truncated. */
   titleContent?: ReactNode;
   /** Shown under the figures. */
   badge?: ReactNode;
@@ -35,7 +35,7 @@ export function TourRow({ tour, onPress, hasYear, titleContent, badge, children 
     <>
       <SymbolTile symbol={tour.symbol} color={tour.color} />
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={titleContent ? undefined : 2}>
           {titleContent ?? tour.name}
         </Text>
         <Text variant="metadata">{formatDateRange(tour.startDate, tour.endDate, { hasYear })}</Text>

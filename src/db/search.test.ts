@@ -14,8 +14,11 @@ function searchTours(database: Database, query: string) {
   return searchTourIds(database, getSearchWords(query));
 }
 
-function createLogbook(records: Partial<RecordSet>) {
-  return createTestDatabase({ tours: [tour], ...records });
+/** Searches once, so that a later write has cached text to invalidate. */
+async function createLogbook(records: Partial<RecordSet>) {
+  const database = await createTestDatabase({ tours: [tour], ...records });
+  await searchTours(database, 'alps');
+  return database;
 }
 
 describe('searchTourIds', () => {
@@ -34,6 +37,7 @@ describe('searchTourIds', () => {
     ['a_b', 'a_b'],
     ['"hut"', 'The "hut"'],
     ['2024', '2024'],
+    ['[why?]*', 'Rain [why?]*'],
     ['🏔', 'Up 🏔️'],
   ])('%s finds %s', async (query, name) => {
     const database = await createLogbook({ tours: [{ ...tour, name }, buildTour()] });
@@ -41,7 +45,7 @@ describe('searchTourIds', () => {
     expect(await searchTours(database, query)).toEqual([tour.id]);
   });
 
-  test.each(['%', '_', 'a%s', 'a_ps', '*', '"', "'", '\\', "' OR 1=1 --"])(
+  test.each(['%', '_', 'a%s', 'a_ps', '*', '?', '[a-z]', '"', "'", '\\', "' OR 1=1 --"])(
     '%s is ordinary text, not a pattern',
     async (query) => {
       expect(await searchTours(await createLogbook({}), query)).toEqual([]);
@@ -137,7 +141,9 @@ test('erasing records erases their indexed text', async () => {
     await eraseRecords(transaction, 'diary', [placeEntry.id]);
   });
 
-  expect(await database.getAll('SELECT * FROM search_texts')).toEqual([]);
+  expect(
+    await database.getAll('SELECT text FROM search_texts UNION SELECT text FROM tour_search_texts'),
+  ).toEqual([]);
 });
 
 describe('searchTourRecords', () => {

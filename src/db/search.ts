@@ -1,5 +1,5 @@
 import type { DiaryEntry, Place } from '../domain/records';
-import type { Connection } from './database';
+import type { Connection, Database } from './database';
 import { selectJson } from './recordReader';
 
 export type RecordMatch =
@@ -12,24 +12,30 @@ export interface TourMatches {
   totalCount: number;
 }
 
-// Parameter 1 is the JSON array of words.
-const WORDS_TABLE = 'words (word) AS MATERIALIZED (SELECT value FROM json_each(?1))';
+// Parameter 1 is the result of encodePatterns.
+const PATTERNS_TABLE = 'patterns (pattern) AS MATERIALIZED (SELECT value FROM json_each(?1))';
 
-/**
- * Returns the live tours in which each of the normalised `words` occurs somewhere. A word is sought
- * only until its first occurrence in a tour, and a tour is left at the first word that it lacks.
- */
-export function searchTourIds(connection: Connection, words: readonly string[]): Promise<string[]> {
-  return selectJson(
-    connection,
-    `WITH ${WORDS_TABLE}
-     SELECT json_quote(id) AS data FROM live_tours WHERE NOT EXISTS (
-       SELECT 1 FROM words WHERE NOT EXISTS (
-         SELECT 1 FROM search_texts WHERE tour_id = live_tours.id AND instr(text, word)
-       )
-     )`,
-    [JSON.stringify(words)],
-  );
+/** GLOB finds a substring faster than `instr`. Brackets make its wildcards ordinary characters. */
+function encodePatterns(words: readonly string[]): string {
+  return JSON.stringify(words.map((word) => `*${word.replace(/[*?[]/g, '[$&]')}*`));
+}
+
+/** Returns the live tours in which each of the normalised `words` occurs somewhere. */
+export function searchTourIds(database: Database, words: readonly string[]): Promise<string[]> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.run(
+      `INSERT INTO tour_search_texts
+       SELECT id, (SELECT group_concat(text, char(10)) FROM search_texts WHERE tour_id = id)
+       FROM live_tours WHERE id NOT IN (SELECT tour_id FROM tour_search_texts)`,
+    );
+    return selectJson(
+      transaction,
+      `WITH ${PATTERNS_TABLE}
+       SELECT json_quote(id) AS data FROM tour_search_texts JOIN live_tours ON id = tour_id
+       WHERE NOT EXISTS (SELECT 1 FROM patterns WHERE text NOT GLOB pattern)`,
+      [encodePatterns(words)],
+    );
+  });
 }
 
 /**
@@ -48,9 +54,9 @@ export async function searchTourRecords(
     placeName: string | null;
     totalCount: number;
   }>(
-    `WITH ${WORDS_TABLE}, scores AS MATERIALIZED (
+    `WITH ${PATTERNS_TABLE}, scores AS MATERIALIZED (
        SELECT collection, record_id,
-         (SELECT sum(length(word)) FROM words WHERE instr(text, word)) AS score
+         (SELECT sum(length(pattern)) FROM patterns WHERE text GLOB pattern) AS score
        FROM search_texts WHERE tour_id = ?2 AND collection != 'tours'
      )
      SELECT collection, coalesce(places.data, diary.data) AS data,
@@ -62,7 +68,7 @@ export async function searchTourRecords(
      WHERE score > 0
      ORDER BY score DESC, collection = 'diary', places.data ->> 'order', diary.data ->> 'date'
      LIMIT ?3`,
-    [JSON.stringify(words), tourId, limit],
+    [encodePatterns(words), tourId, limit],
   );
   return {
     matches: rows.map(({ collection, data, placeName }) => ({

@@ -1,8 +1,7 @@
 /** The data that search and statistics derive from tours, places and diary entries. */
 export const searchMigration = `
--- The normalised text of each record that is not deleted. The key keeps a tour's rows together, so
--- that a search can leave the tour at its first match. tour_id is '' for a diary entry whose place
--- is deleted or has not arrived yet.
+-- The normalised text of each record that is not deleted. The key keeps a tour's rows together.
+-- tour_id is '' for a diary entry whose place is deleted or has not arrived yet.
 CREATE TABLE search_texts (
   tour_id TEXT NOT NULL,
   collection TEXT NOT NULL,
@@ -24,6 +23,22 @@ END;
 
 CREATE TRIGGER erase_diary_search_text AFTER DELETE ON diary BEGIN
   DELETE FROM search_texts WHERE record_id = old.id AND collection = 'diary';
+END;
+
+-- A cache that search fills on demand: all of a tour's text in one row, which is scanned about
+-- twice as fast as one row for each record.
+CREATE TABLE tour_search_texts (tour_id TEXT PRIMARY KEY, text TEXT NOT NULL);
+
+CREATE TRIGGER search_text_inserted AFTER INSERT ON search_texts BEGIN
+  DELETE FROM tour_search_texts WHERE tour_id = new.tour_id;
+END;
+
+CREATE TRIGGER search_text_updated AFTER UPDATE ON search_texts BEGIN
+  DELETE FROM tour_search_texts WHERE tour_id = old.tour_id OR tour_id = new.tour_id;
+END;
+
+CREATE TRIGGER search_text_deleted AFTER DELETE ON search_texts BEGIN
+  DELETE FROM tour_search_texts WHERE tour_id = old.tour_id;
 END;
 
 -- A cache that statistics fill on demand. code is NULL for a place that is in no country.

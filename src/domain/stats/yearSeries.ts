@@ -1,7 +1,7 @@
 import type { TourGroup } from './totals';
 
-/** A longer run of years without tours, as after a mistyped date, shrinks to one column. */
-const MAX_EMPTY_YEAR_COUNT = 4;
+/** A longer run of years without tours shrinks to one column. */
+const MAX_EMPTY_YEAR_COUNT = 2;
 
 export interface YearColumn {
   /** Null for a column that stands for a long run of years without tours. */

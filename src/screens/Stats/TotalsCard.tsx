@@ -35,7 +35,7 @@ export function TotalsCard({ totals, countryCount }: TotalsCardProps) {
         <Text testID="total-distance" variant="display" numberOfLines={1} adjustsFontSizeToFit>
           {formatDistanceValue(totals.distanceM, unit)}
           <Text variant="section" color={colors.textSecondary} style={styles.unit}>
-            {` ${unit}`}
+            {`\u2002${unit}`}
           </Text>
         </Text>
         <Text variant="metadata">{describeDistance(totals.distanceM)}</Text>

@@ -21,7 +21,7 @@ interface YearBarsProps {
   unit: DistanceUnit;
 }
 
-function ColumnLabel({ text, color, width }: { text: string; color?: string; width: number }) {
+function ColumnLabel({ text, color }: { text: string; color?: string }) {
   return (
     <Text
       variant="caption"
@@ -30,7 +30,7 @@ function ColumnLabel({ text, color, width }: { text: string; color?: string; wid
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={1.1}
-      style={[styles.label, { width, maxWidth: width }]}
+      style={styles.label}
     >
       {text}
     </Text>
@@ -40,7 +40,6 @@ function ColumnLabel({ text, color, width }: { text: string; color?: string; wid
 export function YearBars({ columns, columnWidth, unit }: YearBarsProps) {
   const maxDistanceM = Math.max(...columns.map(({ group }) => group?.totals.distanceM ?? 0));
   const barWidth = Math.min(columnWidth - MIN_BAR_GAP, MAX_BAR_WIDTH);
-  const barGap = columnWidth - barWidth;
   const width = columns.length * columnWidth;
 
   const bars = columns.map(({ year, group }): barDataItem => {
@@ -50,10 +49,8 @@ export function YearBars({ columns, columnWidth, unit }: YearBarsProps) {
     return {
       value: Math.max(distanceM / maxDistanceM, MIN_BAR_FRACTION),
       frontColor: group ? barColor : colors.raised,
-      topLabelComponent: () => (
-        <ColumnLabel text={valueText} color={colors.text} width={columnWidth} />
-      ),
-      labelComponent: () => <ColumnLabel text={String(year ?? '…')} width={columnWidth} />,
+      topLabelComponent: () => <ColumnLabel text={valueText} color={colors.text} />,
+      labelComponent: () => <ColumnLabel text={String(year ?? '…')} />,
     };
   });
 
@@ -64,9 +61,11 @@ export function YearBars({ columns, columnWidth, unit }: YearBarsProps) {
         width={width}
         height={CHART_HEIGHT}
         maxValue={HEADROOM_FACTOR}
-        barWidth={barWidth}
-        spacing={barGap}
-        initialSpacing={barGap / 2}
+        // The library applies initialSpacing twice, so each bar is centred in a full-width column.
+        barWidth={columnWidth}
+        barStyle={{ width: barWidth, left: (columnWidth - barWidth) / 2 }}
+        spacing={0}
+        initialSpacing={0}
         endSpacing={0}
         barBorderRadius={8}
         yAxisLabelWidth={0}

@@ -36,10 +36,14 @@ export function YearChart({ years, onYearPress }: YearChartProps) {
   const columns = buildYearSeries(years);
   if (!columns.some((column) => column.group?.totals.distanceM)) return null;
   const columnWidth = getColumnWidth(availableWidth, columns.length);
+  const isScrollable = columns.length * MIN_COLUMN_WIDTH > availableWidth;
 
   return (
     <>
-      <SectionHeading title="Distance per year" detail={unit} />
+      <SectionHeading
+        title="Distance per year"
+        detail={isScrollable ? `since ${columns[0]?.year} · ${unit}` : unit}
+      />
       <Card style={styles.card}>
         <ScrollView
           ref={scrollRef}

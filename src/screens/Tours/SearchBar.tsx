@@ -9,6 +9,9 @@ import { spacing } from '../../config/theme';
 import { setSearchQuery, useFilterStore } from '../../stores/filterStore';
 import { SortSheet } from './SortSheet';
 
+/** Keeps a pasted text far below SQLite's limit on the length of a pattern. */
+const MAX_QUERY_LENGTH = 500;
+
 interface SearchBarProps {
   sort: TourSort;
   onSortChange: (sort: TourSort) => void;
@@ -22,6 +25,7 @@ export function SearchBar({ sort, onSortChange }: SearchBarProps) {
       <SearchField
         label="Search tours, notes, diary"
         value={query}
+        maxLength={MAX_QUERY_LENGTH}
         onChangeText={setSearchQuery}
         style={styles.field}
       />
