@@ -1,6 +1,6 @@
 import type { LatLon } from '../domain/geo/coordinates';
 import type { PlaceKind } from '../domain/records';
-import type { Country } from '../domain/stats/countries';
+import { findCountry } from '../domain/stats/countries';
 import type { TourPlaceCount } from '../domain/stats/placeCounts';
 import type { Connection } from './database';
 import { selectJson } from './recordReader';
@@ -38,7 +38,6 @@ export function listPlaceIdsWithoutCountry(connection: Connection): Promise<stri
 export async function cachePlaceCountries(
   transaction: Connection,
   placeIds: readonly string[],
-  findCountry: (position: LatLon) => Country | null,
 ): Promise<void> {
   const places = await transaction.getAll<LatLon & { id: string }>(
     `SELECT id, lat, lon FROM places

@@ -5,7 +5,6 @@ import {
   listPlaceIdsWithoutCountry,
 } from '../db/placeCounts';
 import { splitIntoBatches } from '../domain/batches';
-import { loadCountryLookup } from '../domain/stats/countries';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** About 20 ms of lookups without a JIT. */
@@ -13,13 +12,9 @@ const BATCH_SIZE = 100;
 
 async function fillCountryCache(database: Database): Promise<void> {
   const placeIds = await listPlaceIdsWithoutCountry(database);
-  if (placeIds.length === 0) return;
-  const findCountry = await loadCountryLookup();
   for (const batch of splitIntoBatches(placeIds, BATCH_SIZE)) {
     await yieldToEventLoop();
-    await database.runTransaction((transaction) =>
-      cachePlaceCountries(transaction, batch, findCountry),
-    );
+    await database.runTransaction((transaction) => cachePlaceCountries(transaction, batch));
   }
 }
 

@@ -1,4 +1,4 @@
-import { getFlagEmoji, loadCountryLookup } from './countries';
+import { findCountry, getFlagEmoji } from './countries';
 
 test.each([
   ['Innsbruck', 47.269, 11.404, 'Austria'],
@@ -16,15 +16,11 @@ test.each([
   ['Kyrenia', 35.33, 33.32, 'Cyprus'],
   ['Akrotiri', 34.6, 32.98, 'Cyprus'],
   ['Taveuni, at 180°', -16.8, 180, 'Fiji'],
-])('%s (%d, %d) is in %s', async (_name, lat, lon, expectedName) => {
-  const findCountry = await loadCountryLookup();
-
+])('%s (%d, %d) is in %s', (_name, lat, lon, expectedName) => {
   expect(findCountry({ lat, lon })?.name).toBe(expectedName);
 });
 
-test('the open sea is in no country', async () => {
-  const findCountry = await loadCountryLookup();
-
+test('the open sea is in no country', () => {
   expect(findCountry({ lat: 40, lon: -40 })).toBeNull();
 });
 

@@ -1,14 +1,12 @@
-import type { RegionFeatureProperties } from '@rapideditor/country-coder';
+import type * as CountryCoder from '@rapideditor/country-coder';
 
 import type { LatLon } from '../geo/coordinates';
 
-export interface Country {
+interface Country {
   /** ISO 3166-1 alpha-2. */
   code: string;
   name: string;
 }
-
-type CountryLookup = (position: LatLon) => Country | null;
 
 /** By Wikidata id: areas that country-coder assigns by who controls them, unlike ISO 3166. */
 const CODE_OVERRIDES: Record<string, string> = {
@@ -31,24 +29,20 @@ const SHORT_NAMES: Record<string, string> = {
 };
 
 /** Greenland and Hong Kong have codes of their own; the Canary Islands count as Spain. */
-function getCountryCode(region: RegionFeatureProperties): string | undefined {
+function getCountryCode(region: CountryCoder.RegionFeatureProperties): string | undefined {
   const isCountry = region.isoStatus === 'official' || region.level === 'country';
   return CODE_OVERRIDES[region.wikidata] ?? (isCountry ? region.iso1A2 : undefined);
 }
 
-/**
- * Loads the borders, which take too long to index at launch. They include coastal waters, so a
- * harbour or an islet has a country, and the open sea has none.
- */
-export async function loadCountryLookup(): Promise<CountryLookup> {
-  const { feature, featuresContaining } = await import('@rapideditor/country-coder');
-  return ({ lat, lon }) => {
-    // A polygon excludes its eastern edge. The regions are ordered from smallest to largest.
-    const regions = featuresContaining([lon === 180 ? -180 : lon, lat]);
-    const code = regions.map((region) => getCountryCode(region.properties)).find(Boolean);
-    if (!code) return null;
-    return { code, name: SHORT_NAMES[code] ?? feature(code)?.properties.nameEn ?? code };
-  };
+/** The borders include coastal waters, so a harbour has a country and the open sea has none. */
+export function findCountry({ lat, lon }: LatLon): Country | null {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading indexes all borders.
+  const countryCoder: typeof CountryCoder = require('@rapideditor/country-coder');
+  // A polygon excludes its eastern edge. The regions are ordered from smallest to largest.
+  const regions = countryCoder.featuresContaining([lon === 180 ? -180 : lon, lat]);
+  const code = regions.map((region) => getCountryCode(region.properties)).find(Boolean);
+  if (!code) return null;
+  return { code, name: SHORT_NAMES[code] ?? countryCoder.feature(code)?.properties.nameEn ?? code };
 }
 
 export function getFlagEmoji(countryCode: string): string {

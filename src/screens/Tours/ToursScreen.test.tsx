@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestDatabase, seedRecords } from '../../../test/database';
 import { buildDiaryEntry, buildPlaces, buildTour } from '../../../test/factories';
@@ -23,7 +23,7 @@ async function searchTours(query: string) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('an empty logbook leads to a new tour', async () => {
@@ -71,7 +71,7 @@ describe('sorting', () => {
     await renderApp({ records });
     await pressButton('Sort: Newest first');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Oldest first' }));
+    await userEvent.press(await screen.findByRole('radio', { name: 'Oldest first' }));
 
     expect(getTourNames()).toEqual(['Baltic', 'Alps']);
   });
@@ -116,7 +116,7 @@ describe('search', () => {
     await renderApp({ records });
     await searchTours(query);
 
-    fireEvent.press(await screen.findByTestId('search-match'));
+    await userEvent.press(await screen.findByTestId('search-match'));
 
     expect(getCurrentRoute()).toMatchObject(expectedRoute);
   });
@@ -154,7 +154,7 @@ describe('search', () => {
 describe('chips', () => {
   async function selectYear2023() {
     await pressButton('Year');
-    fireEvent.press(await screen.findByRole('checkbox', { name: '2023, 1 tour' }));
+    await userEvent.press(await screen.findByRole('checkbox', { name: '2023, 1 tour' }));
     await pressButton('Show 1 tour');
   }
 
