@@ -7,6 +7,7 @@ from typing import TypeVar
 
 from flask import Response, request
 from pydantic import ValidationError
+from pydantic_core import from_json
 
 from wendlog.errors import ApiError, FieldError
 from wendlog.schemas import ApiModel
@@ -33,9 +34,8 @@ class Operation:
 
 
 def read_json_object() -> dict[str, object]:
-    # Unlike pydantic's parser, json accepts lone surrogates, so validation can name the field.
     try:
-        body = json.loads(request.get_data(cache=False))
+        body = _parse_json(request.get_data(cache=False))
     except (ValueError, RecursionError) as error:
         raise ApiError(400, "invalid_json", "The request body is not valid JSON.") from error
     if not isinstance(body, dict):
@@ -72,6 +72,15 @@ def create_validation_error(errors: Sequence[FieldError]) -> ApiError:
 
 def create_json_response(body: ApiModel) -> Response:
     return Response(body.model_dump_json(by_alias=True), mimetype="application/json")
+
+
+def _parse_json(content: bytes) -> object:
+    try:
+        # Faster than json, and makes no decoded copy of content, which takes up to 32 MB.
+        return from_json(content)
+    except ValueError:
+        # Only json accepts a lone surrogate, which lets validation name the field that holds it.
+        return json.loads(content)
 
 
 def _format_path(location: tuple[int | str, ...]) -> str:

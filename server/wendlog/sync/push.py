@@ -5,6 +5,7 @@ from sqlalchemy import (
     Connection,
     DateTime,
     Insert,
+    Interval,
     Table,
     bindparam,
     column,
@@ -13,7 +14,7 @@ from sqlalchemy import (
     select,
     update,
 )
-from sqlalchemy.dialects.postgresql import INTERVAL, insert
+from sqlalchemy.dialects.postgresql import insert
 
 from wendlog.auth.models import sessions
 from wendlog.auth.sessions import Session, create_unauthorized_error
@@ -65,7 +66,7 @@ def _build_upsert(table: Table) -> Insert:
         .table_valued(*(column(field.name, field.type) for field in record_columns))
         .render_derived(with_types=True)
     )
-    offset = literal(CURSOR_STEP, INTERVAL) * func.row_number().over()
+    offset = literal(CURSOR_STEP, Interval).op("*")(func.row_number().over())
     changed_at = bindparam("start_cursor", type_=DateTime(timezone=True)) + offset
     statement = insert(table).from_select(
         [table.c.user_id, table.c.changed_at, *record_columns],
