@@ -48,3 +48,8 @@ export async function updateSyncState(
 export async function hasEverSynced(connection: Connection): Promise<boolean> {
   return (await getSyncState(connection)).userId !== null;
 }
+
+/** Counts deleted tours too, which can still be restored. */
+export async function hasStoredTours(connection: Connection): Promise<boolean> {
+  return (await connection.getAll('SELECT 1 FROM tours LIMIT 1')).length > 0;
+}
