@@ -25,7 +25,9 @@ export function createFakeMap(): FakeMap {
 
     const reportCamera = useEffectEvent(() => props.onCameraIdle?.(camera, SIZE));
     useLayoutEffect(() => reportCamera(), [camera]);
-    useLayoutEffect(() => void views.set(viewKey, { ...props, camera, setCamera }));
+    useLayoutEffect(() => {
+      views.set(viewKey, { ...props, camera, setCamera });
+    }, [viewKey, props, camera]);
     useLayoutEffect(() => () => void views.delete(viewKey), [viewKey]);
 
     return (

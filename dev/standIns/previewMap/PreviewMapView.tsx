@@ -24,6 +24,8 @@ import { OverlayLayer } from './OverlayLayer';
 import { getVisibleTiles } from './tiles';
 import { useMapGestures } from './useMapGestures';
 
+const SNAPSHOT_SCALE = 2;
+
 function transformCamera(
   viewport: Viewport,
   from: ScreenPoint,
@@ -38,8 +40,11 @@ function transformCamera(
 }
 
 function drawSnapshot(viewport: Viewport): string {
-  const context = createCanvasContext(viewport.size.width, viewport.size.height);
-  for (const tile of getVisibleTiles(viewport, Math.ceil(viewport.camera.zoom))) {
+  const { width, height } = viewport.size;
+  const context = createCanvasContext(SNAPSHOT_SCALE * width, SNAPSHOT_SCALE * height);
+  context.scale(SNAPSHOT_SCALE, SNAPSHOT_SCALE);
+  const tileZoom = Math.round(viewport.camera.zoom + Math.log2(SNAPSHOT_SCALE));
+  for (const tile of getVisibleTiles(viewport, tileZoom)) {
     context.drawImage(getImagery(tile), tile.left, tile.top, tile.width, tile.height);
   }
   return context.canvas.toDataURL('image/jpeg');

@@ -10,16 +10,19 @@ const DEEP_WATER: Rgb = [12, 38, 64];
 const SHALLOW_WATER: Rgb = [38, 98, 112];
 const SAND: Rgb = [186, 164, 120];
 const MEADOW: Rgb = [98, 116, 66];
-const DRY_GRASS: Rgb = [134, 130, 86];
+const DRY_GRASS: Rgb = [158, 146, 98];
 const FOREST: Rgb = [36, 66, 42];
 const ROCK: Rgb = [124, 116, 104];
+const ROAD: Rgb = [176, 172, 160];
 const SNOW: Rgb = [226, 232, 236];
 
 /** From this zoom on, the outlines' error of a few kilometers would put ports into the sea. */
 export const LOCAL_MIN_ZOOM = 12;
 /** The size of the largest terrain feature, in pixels. */
 const FEATURE_SIZE = 190;
-const LAKE_ELEVATION = 0.33;
+const LOCAL_FEATURE_SIZE = 330;
+const LAKE_ELEVATION = 0.36;
+const ROAD_ELEVATION = 0.45;
 
 function mixColors(from: Rgb, to: Rgb, fraction: number): Rgb {
   return [
@@ -44,22 +47,35 @@ function getRegionalColor(x: number, y: number, elevation: number, lat: number):
   return mixColors(color, SNOW, getSmoothStep(68, 76, Math.abs(lat) + (elevation - 0.5) * 30));
 }
 
-/** Lakes, meadows, woods with single crowns, and rock on the summits. */
+/** Strips of farmland, each with its own crop, between hedges. */
+function getFieldColor(x: number, y: number): Rgb {
+  const across = (0.9 * x + 0.44 * y) * 6 + getNoise(x, y) * 1.5;
+  const strip = Math.floor(across);
+  const along = (0.9 * y - 0.44 * x) * 3.5 + getNoise(strip, 7) * 5;
+  const crop = getNoise(strip, Math.floor(along));
+  const color = mixColors(MEADOW, DRY_GRASS, crop ** 2);
+  const isHedge = Math.min(across - strip, (along - Math.floor(along)) * 1.7) < 0.04;
+  return isHedge ? mixColors(color, FOREST, 0.6) : scaleColor(color, 0.82 + 0.3 * ((crop * 7) % 1));
+}
+
+/** Fields in the valleys, woods with single crowns on the slopes, and a road along the hillside. */
 function getLocalColor(x: number, y: number, elevation: number): Rgb {
-  const crown = getNoise(x * 70, y * 70);
-  const woodDensity = getFractalNoise(x * 2.2 + 40, y * 2.2, 5) + (crown - 0.5) * 0.09;
-  const grass = mixColors(MEADOW, DRY_GRASS, getFractalNoise(x * 5, y * 5 + 90, 4));
+  const crown = getNoise(x * 60, y * 60);
+  const woodDensity =
+    (elevation + getFractalNoise(x * 3 + 40, y * 3, 4) * 0.5) / 1.5 + (crown - 0.5) * 0.05;
   const wood = scaleColor(FOREST, 0.65 + crown * 0.75);
-  let color = mixColors(grass, wood, getSmoothStep(0.48, 0.51, woodDensity));
-  color = mixColors(color, ROCK, getSmoothStep(0.66, 0.76, elevation));
-  return mixColors(SAND, color, getSmoothStep(-0.004, 0.012, elevation - LAKE_ELEVATION));
+  let color = mixColors(getFieldColor(x, y), wood, getSmoothStep(0.5, 0.515, woodDensity));
+  color = mixColors(color, ROCK, getSmoothStep(0.68, 0.8, elevation));
+  const roadDistance = Math.abs(getFractalNoise(x, y, 2) - ROAD_ELEVATION);
+  color = mixColors(ROAD, color, getSmoothStep(0.001, 0.004, roadDistance));
+  return mixColors(SAND, color, getSmoothStep(-0.004, 0.008, elevation - LAKE_ELEVATION));
 }
 
 function getPixelColor(x: number, y: number, lat: number, zoom: number): Rgb {
   const elevation = getFractalNoise(x, y, 7);
   const isLocal = zoom >= LOCAL_MIN_ZOOM;
   if (isLocal && elevation < LAKE_ELEVATION) {
-    return mixColors(DEEP_WATER, SHALLOW_WATER, getSmoothStep(0.18, 0.35, elevation));
+    return mixColors(DEEP_WATER, SHALLOW_WATER, getSmoothStep(0.2, 0.38, elevation));
   }
   // Hill shading, lit from the north-west.
   const slope = elevation - getFractalNoise(x - 0.006, y - 0.006, 7);
@@ -68,13 +84,14 @@ function getPixelColor(x: number, y: number, lat: number, zoom: number): Rgb {
 }
 
 function createTerrain(tile: Tile): ImageData {
+  const featureSize = tile.zoom >= LOCAL_MIN_ZOOM ? LOCAL_FEATURE_SIZE : FEATURE_SIZE;
   const image = new ImageData(TILE_SIZE, TILE_SIZE);
   for (let row = 0; row < TILE_SIZE; row++) {
     const pixelY = tile.y * TILE_SIZE + row;
     const { lat } = unprojectPoint({ x: 0, y: pixelY / TILE_SIZE / 2 ** tile.zoom });
     for (let column = 0; column < TILE_SIZE; column++) {
       const pixelX = tile.x * TILE_SIZE + column;
-      const color = getPixelColor(pixelX / FEATURE_SIZE, pixelY / FEATURE_SIZE, lat, tile.zoom);
+      const color = getPixelColor(pixelX / featureSize, pixelY / featureSize, lat, tile.zoom);
       const offset = (row * TILE_SIZE + column) * 4;
       image.data[offset] = color[0];
       image.data[offset + 1] = color[1];

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLeg, buildPlaces, buildTour } from '../../../test/factories';
+import { buildLeg, buildPlace, buildPlaces, buildTour } from '../../../test/factories';
 import { createFakeDevice } from '../../../test/fakes/device';
 import { renderWithMap } from '../../../test/renderWithMap';
 import { buildRoute } from '../../domain/route/route';
@@ -16,10 +16,8 @@ const waypoints = buildLeg(tour.id, places[0].id, [
   { lat: 46.5, lon: 11.3, hidden: false },
 ]);
 const legs = buildRoute(places, waypoints);
-const longerLegs = buildRoute(
-  buildPlaces(tour.id, [MUNICH, { name: 'Rome', lat: 41.9, lon: 12.5 }]),
-  [],
-);
+const ROME = { name: 'Rome', lat: 41.9, lon: 12.5 };
+const longerLegs = buildRoute(places, buildLeg(tour.id, places[1].id, [ROME]));
 const loopLegs = buildRoute(
   buildPlaces(tour.id, [MUNICH, VENICE, { ...MUNICH, name: 'Home' }]),
   [],
@@ -87,6 +85,14 @@ test('the camera stays where a gesture left it when the route grows', () => {
   act(() => map.getView().onCameraMoveStart(true));
   screen.rerender(<RouteMap tour={tour} legs={longerLegs} />);
   expect(map.getView().camera).toEqual(camera);
+});
+
+test('a place added out of view is brought into view after a gesture', () => {
+  const map = renderRouteMap();
+  act(() => map.getView().onCameraMoveStart(true));
+  const rome = buildPlace({ ...ROME, order: 2 });
+  screen.rerender(<RouteMap tour={tour} legs={buildRoute([...places, rome], [])} />);
+  expect(map.getView().camera.center.lat).toBeCloseTo(45.1, 1);
 });
 
 test('a build without a Maps key explains itself', () => {

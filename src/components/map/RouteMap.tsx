@@ -4,6 +4,7 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useMemo,
+  useRef,
   type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,12 @@ import { getBounds } from '../../domain/geo/bounds';
 import { roundPosition, type LatLon } from '../../domain/geo/coordinates';
 import { ROUTE_CLUSTER_RADIUS } from '../../domain/map/clusters';
 import { fitBounds } from '../../domain/map/fit';
-import type { MapFrame, Padding, Viewport } from '../../domain/map/viewport';
+import {
+  isPositionVisible,
+  type MapFrame,
+  type Padding,
+  type Viewport,
+} from '../../domain/map/viewport';
 import type { Place, Tour } from '../../domain/records';
 import { getRoutePlaces, getRoutePoints, type Leg } from '../../domain/route/route';
 import { getDrawnLine } from '../../domain/route/summary';
@@ -47,7 +53,10 @@ interface RouteMapProps {
   onViewportChange?: (viewport: Viewport) => void;
 }
 
-/** One tour's route. It stays fitted to the route until the user moves the camera. */
+/**
+ * One tour's route. It stays fitted to the route until the user moves the camera, and fits it
+ * again when a place is added out of view.
+ */
 export function RouteMap({ ref, tour, legs, padding = NO_PADDING, ...props }: RouteMapProps) {
   const places = useMemo(() => getRoutePlaces(legs), [legs]);
   const drawnLine = useMemo(() => getDrawnLine(getRoutePoints(legs)), [legs]);
@@ -75,6 +84,16 @@ export function RouteMap({ ref, tour, legs, padding = NO_PADDING, ...props }: Ro
       camera.animateCamera({ center: { lat, lon }, zoom: Math.max(minZoom, viewport.camera.zoom) });
     },
   }));
+
+  const knownPlacesRef = useRef(places);
+  const revealNewPlaces = useEffectEvent(() => {
+    const knownIds = new Set(knownPlacesRef.current.map(({ id }) => id));
+    knownPlacesRef.current = places;
+    const newPlaces = places.filter(({ id }) => !knownIds.has(id));
+    if (viewport && newPlaces.some((place) => !isPositionVisible(viewport, place)))
+      camera.fitCamera();
+  });
+  useEffect(() => revealNewPlaces(), [places]);
 
   const reportViewport = useEffectEvent((current: Viewport) => props.onViewportChange?.(current));
   useEffect(() => {

@@ -4,6 +4,7 @@ import type { CalloutItem } from '../../components/map/MapCallout';
 import type { LogbookPlace } from '../../db/mapLayers';
 import type { TourSummary } from '../../domain/route/summary';
 import { getTimeZone } from '../../domain/timeZone';
+import { getTourYear } from '../../domain/tourDates';
 import { formatDateRange, formatInstantDate } from '../../format/dates';
 import { formatDistance } from '../../format/numbers';
 import { useSettingsStore } from '../../stores/settingsStore';
@@ -13,7 +14,7 @@ function formatTourDates({ startDate, endDate }: TourSummary): string | null {
 }
 
 /** `lastDetail` gets no-break spaces, so that a long subtitle wraps between the two. */
-function joinDetails(firstDetail: string | null, lastDetail: string | null): string {
+function joinDetails(firstDetail: string | null, lastDetail: string | undefined): string {
   return [firstDetail, lastDetail?.replaceAll(' ', '\u00A0')].filter(Boolean).join(' · ');
 }
 
@@ -24,7 +25,7 @@ export function useCalloutItems() {
   function createPlaceItem(place: LogbookPlace, tour: TourSummary): CalloutItem {
     const dates = place.arrivedAt
       ? formatInstantDate(place.arrivedAt, getTimeZone(place))
-      : formatTourDates(tour);
+      : getTourYear(tour)?.toString();
     return {
       id: place.id,
       title: place.name,

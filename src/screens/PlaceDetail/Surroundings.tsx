@@ -14,10 +14,10 @@ import { useSatelliteSnapshot } from './useSatelliteSnapshot';
 
 const SPAN_M = 1_000;
 /** The bottom padding keeps Google's logo above the fade and the title that lies on it. */
-const PADDING = { top: 60, bottom: 110 };
+const PADDING = { top: 60, bottom: 80 };
 const FADE_COLORS = [
   applyAlpha(colors.background, 0),
-  applyAlpha(colors.background, 0.8),
+  applyAlpha(colors.background, 0.7),
   colors.background,
 ] as const;
 

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
 import { colors, spacing } from '../../config/theme';
 import type { LatLon } from '../../domain/geo/coordinates';
+import { formatPosition } from '../../format/places';
 
 const RING_RADII = [44, 88, 132, 176, 220, 264];
 const CAPTION_OFFSET = 30;
@@ -16,11 +17,6 @@ interface SurroundingsPlaceholderProps {
   centerY: number;
   message: string;
   onRetry?: () => void;
-}
-
-function formatHemisphereCoordinates({ lat, lon }: LatLon): string {
-  const latitude = `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}`;
-  return `${latitude}, ${Math.abs(lon).toFixed(4)}° ${lon < 0 ? 'W' : 'E'}`;
 }
 
 export function SurroundingsPlaceholder(props: SurroundingsPlaceholderProps) {
@@ -37,7 +33,7 @@ export function SurroundingsPlaceholder(props: SurroundingsPlaceholderProps) {
       </Svg>
       <View style={[styles.caption, { top: centerY + CAPTION_OFFSET }]}>
         <Text variant="row" maxFontSizeMultiplier={1.2}>
-          {formatHemisphereCoordinates(position)}
+          {formatPosition(position)}
         </Text>
         {onRetry ? (
           <TextLink label={message} onPress={onRetry} />
