@@ -4,9 +4,12 @@ import { projectDots, selectDots } from './dots';
 
 const CENTER = { lat: 47.5, lon: 11.5 };
 
-test('a waypoint with hidden: false wins its cell over a hidden one', () => {
-  const waypoints = [buildWaypoint(CENTER), buildWaypoint({ ...CENTER, hidden: false })];
-  expect(selectDots(projectDots(waypoints, true), buildWindow(CENTER, 12))).toEqual([waypoints[1]]);
+test.each([
+  [true, 1],
+  [false, 2],
+])('two waypoints 6 points apart with hidden: %s yield %d dots', (hidden, dotCount) => {
+  const waypoints = [11.5, 11.502].map((lon) => buildWaypoint({ ...CENTER, lon, hidden }));
+  expect(selectDots(projectDots(waypoints, true), buildWindow(CENTER, 12))).toHaveLength(dotCount);
 });
 
 test('10,000 waypoints yield at most 300 dots at every zoom', () => {

@@ -3,39 +3,55 @@ import type { Waypoint } from '../records';
 import { isInWindow, type DetailWindow } from './detailWindow';
 import { getWorldSize } from './viewport';
 
-interface ProjectedWaypoint extends WorldPoint {
+export interface ProjectedWaypoint extends WorldPoint {
   waypoint: Waypoint;
 }
 
 const MAX_DOT_COUNT = 300;
-/** Dots nearer to each other than this, in points, would merge into a band that hides the line. */
-const MIN_CELL_SIZE = 12;
+/** In points. Dots of a recorded path that are nearer would merge into a band over the line. */
+const HIDDEN_DOT_SPACING = 14;
+const VISIBLE_DOT_SPACING = 1;
 
-/** Returns the waypoints that have a dot. Those with `hidden: false` come first, and so win a cell. */
+/** Returns the waypoints that have a dot. */
 export function projectDots(waypoints: Waypoint[], showHidden: boolean): ProjectedWaypoint[] {
-  const visibleWaypoints = waypoints.filter(({ hidden }) => !hidden);
-  const hiddenWaypoints = showHidden ? waypoints.filter(({ hidden }) => hidden) : [];
-  return visibleWaypoints.concat(hiddenWaypoints).map((waypoint) => {
-    const { x, y } = projectPoint(waypoint);
-    return { x, y, waypoint };
-  });
+  return waypoints
+    .filter(({ hidden }) => showHidden || !hidden)
+    .map((waypoint) => {
+      const { x, y } = projectPoint(waypoint);
+      return { x, y, waypoint };
+    });
 }
 
-function keepFirstPerCell(dots: ProjectedWaypoint[], cellCount: number): ProjectedWaypoint[] {
-  const occupiedCells = new Set<number>();
-  return dots.filter(({ x, y }) => {
-    const cell = Math.floor(y * cellCount) * cellCount + Math.floor(x * cellCount);
-    return !occupiedCells.has(cell) && occupiedCells.add(cell);
-  });
+/** Keeps dots `spacing` world units apart along the route, or further to stay within `maxCount`. */
+function thinDots(
+  dots: ProjectedWaypoint[],
+  spacing: number,
+  maxCount: number,
+): ProjectedWaypoint[] {
+  const keptDots: ProjectedWaypoint[] = [];
+  let previous: ProjectedWaypoint | undefined;
+  for (const dot of dots) {
+    if (previous && (dot.x - previous.x) ** 2 + (dot.y - previous.y) ** 2 < spacing ** 2) continue;
+    keptDots.push(dot);
+    previous = dot;
+  }
+  return keptDots.length > maxCount ? thinDots(keptDots, 2 * spacing, maxCount) : keptDots;
 }
 
-/** Thins the dots inside `window` evenly, to at most `MAX_DOT_COUNT`. */
+/** Returns at most `MAX_DOT_COUNT` dots inside `window`. Those with `hidden: false` come first. */
 export function selectDots(dots: readonly ProjectedWaypoint[], window: DetailWindow): Waypoint[] {
-  let selectedDots = dots.filter((dot) => isInWindow(window, dot));
-  let cellSize = MIN_CELL_SIZE;
-  do {
-    selectedDots = keepFirstPerCell(selectedDots, Math.ceil(getWorldSize(window.zoom) / cellSize));
-    cellSize *= 2;
-  } while (selectedDots.length > MAX_DOT_COUNT);
-  return selectedDots.map(({ waypoint }) => waypoint);
+  const worldSize = getWorldSize(window.zoom);
+  const windowDots = dots.filter((dot) => isInWindow(window, dot));
+  const visibleDots = thinDots(
+    windowDots.filter(({ waypoint }) => !waypoint.hidden),
+    VISIBLE_DOT_SPACING / worldSize,
+    MAX_DOT_COUNT - 1,
+  );
+  const hiddenDots = thinDots(
+    windowDots.filter(({ waypoint }) => waypoint.hidden),
+    HIDDEN_DOT_SPACING / worldSize,
+    // Thinning never removes the first dot, so this must be at least 1.
+    MAX_DOT_COUNT - visibleDots.length,
+  );
+  return [...visibleDots, ...hiddenDots].map(({ waypoint }) => waypoint);
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createTestDatabase } from '../../../test/database';
 import { buildPlaces, buildTour } from '../../../test/factories';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { toggleFacetValue } from '../../stores/filterStore';
@@ -94,4 +95,14 @@ test('an empty logbook leads to a new tour', async () => {
   await screen.findByText('Every tour you log appears here.');
   pressButton('New tour');
   expect(getCurrentRoute().name).toBe('TourEdit');
+});
+
+test('a failed load can be retried', async () => {
+  const database = await createTestDatabase({ tours: [alps, coast], places });
+  await database.run('ALTER TABLE tour_lines RENAME TO missing_lines');
+  await renderApp({ route: 'GlobalMap', database });
+  await screen.findByText('Couldn’t load your map');
+  await database.run('ALTER TABLE missing_lines RENAME TO tour_lines');
+  pressButton('Try again');
+  expect(await screen.findByLabelText('2 tours')).toBeOnTheScreen();
 });
