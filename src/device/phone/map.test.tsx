@@ -97,6 +97,17 @@ test('a camera command from before the map was ready is applied', async () => {
   expect(MapView.prototype.setCamera.mock.lastCall[0].zoom).toBe(12);
 });
 
+test('an animation that new padding cancelled is resumed', async () => {
+  const ref = renderMap();
+  await emitEvent('onMapReady');
+  screen.rerender(createElement({ ref, padding: { top: 100, bottom: 120 } }));
+  ref.current.animateCamera({ ...CAMERA, zoom: 13 });
+  await emitEvent('onRegionChangeComplete');
+  MapView.prototype.animateCamera.mockClear();
+  act(() => jest.advanceTimersByTime(100));
+  expect(MapView.prototype.animateCamera.mock.lastCall[0].zoom).toBe(13);
+});
+
 test('the camera is reported when it comes to rest', async () => {
   const onCameraIdle = jest.fn();
   renderMap({ onCameraIdle });

@@ -10,6 +10,7 @@ import { toGoogleCamera, toLatLon } from './coordinates';
 import { GoogleDot, GoogleLine, GoogleMarker } from './overlays';
 
 const DEFAULT_MAP_STYLE: [] = [];
+const PADDING_DELAY_MS = 100;
 
 export function GoogleMapView(props: MapViewProps) {
   const [layout, setLayout] = useState<{ size: Size; initialCamera: Camera } | null>(null);
@@ -44,6 +45,7 @@ function MeasuredMapView({
 }: MapViewProps & { size: Size; initialCamera: Camera }) {
   const mapRef = useRef<MapView>(null);
   const targetCameraRef = useRef(initialCamera);
+  const isPaddingPendingRef = useRef(false);
   const [camera, setCamera] = useState(initialCamera);
   const [isReady, setIsReady] = useState(false);
   const [areTilesLoaded, setAreTilesLoaded] = useState(false);
@@ -52,10 +54,27 @@ function MeasuredMapView({
   const reportCamera = useEffectEvent(() => onCameraIdle?.(camera, size));
   useEffect(() => reportCamera(), [camera, size]);
 
-  // Commands are dropped until the map is ready, and a change of padding cancels an animation.
+  // Commands are dropped until the map is ready.
   useEffect(() => {
     if (isReady) mapRef.current?.setCamera(toGoogleCamera(targetCameraRef.current));
-  }, [isReady, top, bottom]);
+  }, [isReady]);
+
+  function animateCamera(targetCamera: Camera) {
+    targetCameraRef.current = targetCamera;
+    if (isMotionReduced) mapRef.current?.setCamera(toGoogleCamera(targetCamera));
+    else mapRef.current?.animateCamera(toGoogleCamera(targetCamera));
+  }
+
+  // New padding cancels an animation, and Android applies it after the commands of the same frame.
+  const resumeAnimation = useEffectEvent(() => animateCamera(targetCameraRef.current));
+  useEffect(() => {
+    isPaddingPendingRef.current = true;
+    const timer = setTimeout(() => {
+      isPaddingPendingRef.current = false;
+      resumeAnimation();
+    }, PADDING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [top, bottom]);
 
   // Cached tiles can load before the padding and the camera above have been applied.
   const reportTilesLoad = useEffectEvent(() => onTilesLoad?.());
@@ -64,11 +83,7 @@ function MeasuredMapView({
   }, [isReady, areTilesLoaded]);
 
   useImperativeHandle(ref, () => ({
-    animateCamera(targetCamera) {
-      targetCameraRef.current = targetCamera;
-      if (isMotionReduced) mapRef.current?.setCamera(toGoogleCamera(targetCamera));
-      else mapRef.current?.animateCamera(toGoogleCamera(targetCamera));
-    },
+    animateCamera,
     async takeSnapshot() {
       if (!mapRef.current) throw new Error('takeSnapshot was called after the map unmounted.');
       // The default result, 'file', would leave every snapshot in iOS's Documents directory.
@@ -83,8 +98,9 @@ function MeasuredMapView({
     // getCamera rejects when the native view was removed while the call was queued.
     const googleCamera = await mapRef.current?.getCamera().catch(() => undefined);
     if (googleCamera?.zoom === undefined) return;
-    targetCameraRef.current = { center: toLatLon(googleCamera.center), zoom: googleCamera.zoom };
-    setCamera(targetCameraRef.current);
+    const idleCamera = { center: toLatLon(googleCamera.center), zoom: googleCamera.zoom };
+    if (!isPaddingPendingRef.current) targetCameraRef.current = idleCamera;
+    setCamera(idleCamera);
   }
 
   return (
