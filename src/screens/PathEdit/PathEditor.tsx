@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import type { RouteHandle } from '../../components/map/handleMarker';
 import { RouteMap, type RouteMapHandle } from '../../components/map/RouteMap';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -13,6 +14,7 @@ import { projectPoint } from '../../domain/geo/mercator';
 import { projectDots } from '../../domain/map/dots';
 import { selectHandles } from '../../domain/map/handles';
 import type { Viewport } from '../../domain/map/viewport';
+import type { Waypoint } from '../../domain/records';
 import { getRoutePlaces, type Leg } from '../../domain/route/route';
 import type { TourSummary } from '../../domain/route/summary';
 import { formatCount, formatDistance } from '../../format/numbers';
@@ -54,11 +56,31 @@ export function PathEditor({ tour, legs }: PathEditorProps) {
     if (viewport) mapRef.current?.focusPosition(viewport.camera.center);
   }
 
-  function handleMapPress(position: LatLon): void {
+  function handleMove(waypoint: Waypoint, position: LatLon): void {
     holdCamera();
-    if (selected) edits.move(selected, position);
-    else edits.add(position);
-    setSelectedId(null);
+    edits.move(waypoint, position);
+  }
+
+  function handleMapPress(position: LatLon): void {
+    if (selected) {
+      handleMove(selected, position);
+      setSelectedId(null);
+    } else {
+      holdCamera();
+      edits.add(position);
+    }
+  }
+
+  const routeHandles: RouteHandle[] = [];
+  for (const waypoint of handleWaypoints) {
+    routeHandles.push({
+      id: waypoint.id,
+      position: waypoint,
+      accessibilityLabel: `Waypoint ${routeHandles.length + 1}`,
+      isSelected: waypoint === selected,
+      onPress: () => setSelectedId(waypoint === selected ? null : waypoint.id),
+      onDragEnd: (position) => handleMove(waypoint, position),
+    });
   }
 
   const footer = (
@@ -121,17 +143,7 @@ export function PathEditor({ tour, legs }: PathEditorProps) {
           legs={legs}
           onViewportChange={setViewport}
           onPress={handleMapPress}
-          handles={[...handleWaypoints].map((waypoint, index) => ({
-            id: waypoint.id,
-            position: waypoint,
-            accessibilityLabel: `Waypoint ${index + 1}`,
-            isSelected: waypoint === selected,
-            onPress: () => setSelectedId(waypoint === selected ? null : waypoint.id),
-            onDragEnd(position) {
-              holdCamera();
-              edits.move(waypoint, position);
-            },
-          }))}
+          handles={routeHandles}
         />
         <IconButton
           icon="fit-to-screen-outline"
