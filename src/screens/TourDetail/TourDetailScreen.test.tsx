@@ -1,0 +1,169 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildPlaces, buildTour } from '../../../test/factories';
+import { getCurrentRoute, renderApp } from '../../../test/renderApp';
+import { buildNamedPosition, createRouteFixture } from '../../../test/routeFixture';
+import { getLiveRecord } from '../../db/recordReader';
+import { deleteRecord } from '../../services/edits';
+import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
+
+const THREE_PLACES = [
+  buildNamedPosition('Aalen', 0),
+  buildNamedPosition('Bonn', 10),
+  buildNamedPosition('Celle', 30),
+];
+
+async function renderTour(items: Parameters<typeof createRouteFixture>[0] = THREE_PLACES) {
+  const fixture = await createRouteFixture(items);
+  const { database, tour } = fixture;
+  const { device } = await renderApp({ route: 'TourDetail', params: { tourId: tour.id }, database });
+  await screen.findByRole('tab', { name: 'Places' });
+  return { ...fixture, device };
+}
+
+const getRow = (name: string) => screen.getByRole('button', { name: `${name}, Stop` });
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function moveRow(name: string, actionName: string) {
+  fireEvent(getRow(name), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+test('shows the distance of each leg in the chosen unit', async () => {
+  updateSettings({ unit: 'mi' });
+  await renderTour();
+
+  expect(screen.getAllByText(/^[\d.]+ mi$/)).toHaveLength(2);
+  expect(screen.getByText('6.2 mi')).toBeOnTheScreen();
+  expect(screen.getByText('12.4 mi')).toBeOnTheScreen();
+});
+
+test('offers a place on the path before the first place and after the last', async () => {
+  await renderTour([0, buildNamedPosition('Bonn', 10), 15]);
+
+  expect(screen.getByLabelText('Add a place here, before the first place')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add a place here, after Bonn')).toBeOnTheScreen();
+});
+
+test('a tour with only waypoints has a distance and no places', async () => {
+  await renderTour([0, 5]);
+
+  expect(screen.getByLabelText('5 km')).toBeOnTheScreen();
+  expect(screen.getByText('A path without places')).toBeOnTheScreen();
+});
+
+test('pressing a marker selects its row', async () => {
+  await renderTour();
+
+  await pressButton(/^Bonn$/);
+
+  expect(getRow('Bonn')).toBeSelected();
+});
+
+test('pressing a row centres the map on the place', async () => {
+  const { device, places } = await renderTour();
+
+  fireEvent.press(getRow('Celle'));
+
+  expect(device.map.getView().camera.center.lon).toBe(places[2]?.lon);
+});
+
+test('pressing the selected row opens the place', async () => {
+  const { places } = await renderTour();
+  fireEvent.press(getRow('Bonn'));
+
+  fireEvent.press(getRow('Bonn'));
+
+  await screen.findByRole('heading', { name: 'Bonn' });
+  expect(getCurrentRoute()).toMatchObject({ params: { placeId: places[1]?.id } });
+});
+
+test('the accessibility action "Move up" stores the new order', async () => {
+  const { describeRoute } = await renderTour();
+
+  moveRow('Celle', 'moveUp');
+
+  await screen.findByText('Moved to position 2 of 3');
+  expect(await describeRoute()).toEqual(['Aalen', 'Celle', 'Bonn']);
+});
+
+test('the first row cannot move up', async () => {
+  await renderTour();
+
+  expect(getRow('Aalen')).toHaveProp('accessibilityActions', [
+    { name: 'moveDown', label: 'Move down' },
+  ]);
+});
+
+test('Undo restores the order in the list', async () => {
+  await renderTour();
+  moveRow('Aalen', 'moveDown');
+
+  await pressButton('Undo');
+
+  await waitFor(() => expect(screen.getAllByTestId('place-row')[0]).toHaveTextContent(/Aalen/));
+});
+
+test('a reorder that cannot be stored is reported and taken back', async () => {
+  const { database } = await renderTour();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('disk full'));
+
+  moveRow('Aalen', 'moveDown');
+
+  await screen.findByText('Couldn’t change the order.');
+  expect(screen.getAllByTestId('place-row')[0]).toHaveTextContent(/Aalen/);
+});
+
+test('a long-press on the map opens the form with a proposed name', async () => {
+  const { device } = await renderTour();
+
+  act(() => device.map.getView().onLongPress?.({ lat: 1, lon: 2 }));
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Stop 4');
+});
+
+test('the Stats tab shows the places by kind, the tags and the notes', async () => {
+  const tour = buildTour({ tags: ['summer'], notes: 'Pack less.' });
+  const places = buildPlaces(tour.id, [{ kind: 'sight' }, { kind: 'sight' }]);
+  const records = { tours: [tour], places };
+  await renderApp({ route: 'TourDetail', params: { tourId: tour.id }, records });
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Stats' }));
+
+  expect(await screen.findByLabelText('Sight: 2')).toBeOnTheScreen();
+  expect(screen.getByText(/summer/)).toBeOnTheScreen();
+  expect(screen.getByText('Pack less.')).toBeOnTheScreen();
+});
+
+test('the menu changes the map style', async () => {
+  await renderTour();
+  await pressButton('Tour menu');
+  await pressButton(/Map style/);
+
+  fireEvent.press(await screen.findByRole('radio', { name: /Satellite/ }));
+
+  expect(useSettingsStore.getState().mapStyle).toBe('satellite');
+});
+
+test('the menu deletes the tour after a confirmation', async () => {
+  const { database, tour } = await renderTour();
+  await pressButton('Tour menu');
+  await pressButton(/Delete tour/);
+
+  await pressButton(/^Delete$/);
+
+  await screen.findByText('Tour deleted');
+  expect(getCurrentRoute()?.name).toBe('Tours');
+  expect(await getLiveRecord(database, 'tours', tour.id)).toBeNull();
+});
+
+test('says so when the tour is deleted while it is open', async () => {
+  const { database, tour } = await renderTour();
+
+  await act(() => deleteRecord(database, 'tours', tour.id));
+
+  expect(await screen.findByText('This tour was deleted')).toBeOnTheScreen();
+});
