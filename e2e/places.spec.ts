@@ -73,7 +73,6 @@ test('acceptance 3: places at 48/11 and 48/12 are 74.4 km apart', async ({ page 
 test('acceptance 4: dragging the third place to first survives a restart', async ({ page }) => {
   await openTour(page, THREE_PLACES);
   await expect.poll(() => getLineEnds(page)).toEqual(['Munich', 'Salzburg']);
-  await expandSheet(page);
 
   await dragRow(page, 2, 0);
   await expect(page.getByText('Moved to position 1 of 3')).toBeVisible();
@@ -82,6 +81,36 @@ test('acceptance 4: dragging the third place to first survives a restart', async
 
   await expect(page.getByTestId('place-row')).toHaveText([/Salzburg/, /Munich/, /Innsbruck/]);
   await expect.poll(() => getLineEnds(page)).toEqual(['Salzburg', 'Innsbruck']);
+});
+
+test('a row can be dragged down in the expanded sheet, and Undo returns it', async ({ page }) => {
+  await openTour(page, THREE_PLACES);
+  await expandSheet(page);
+  await dragRow(page, 0, 1);
+  await expect(page.getByTestId('place-row')).toHaveText([/Innsbruck/, /Munich/, /Salzburg/]);
+
+  await getButton(page, 'Undo').click();
+
+  await expect(page.getByTestId('place-row')).toHaveText([/Munich/, /Innsbruck/, /Salzburg/]);
+});
+
+test('dragging the header expands the sheet', async ({ page }) => {
+  await openTour(page, THREE_PLACES);
+  await page.getByRole('group', { name: '3 places' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(200, 150, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Show the map')).toBeVisible();
+});
+
+test('the list scrolls to a place that has been added', async ({ page }) => {
+  await openTour(page, Array(40).fill({}));
+
+  await addPlaceByCoordinates(page, 'Newest', '48', '11');
+
+  await expect(page.getByTestId('place-row').filter({ hasText: 'Newest' })).toBeInViewport();
 });
 
 test('after typing an address, a stop is added in three taps', async ({ page }) => {

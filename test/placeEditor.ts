@@ -6,13 +6,20 @@ import type { RootStackParamList } from '../src/navigation/routes';
 import { getCurrentRoute, renderApp } from './renderApp';
 import { createRouteFixture } from './routeFixture';
 
-interface PlaceEditorOptions extends Pick<RootStackParamList['PlaceEdit'], 'position' | 'insertIndex'> {
+interface PlaceEditorOptions extends Pick<
+  RootStackParamList['PlaceEdit'],
+  'position' | 'insertIndex'
+> {
   items?: Parameters<typeof createRouteFixture>[0];
   /** The index of the place to edit. Without it, the form adds a place. */
   editedIndex?: number;
 }
 
-export async function renderPlaceEditor({ items = [], editedIndex, ...params }: PlaceEditorOptions = {}) {
+export async function renderPlaceEditor({
+  items = [],
+  editedIndex,
+  ...params
+}: PlaceEditorOptions = {}) {
   const fixture = await createRouteFixture(items);
   const { database, tour, places } = fixture;
   const placeId = editedIndex === undefined ? undefined : places[editedIndex]?.id;

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { colors, spacing } from '../../config/theme';
 import type { Place, Tour } from '../../domain/records';
 import { PlaceDiarySection } from '../Diary/PlaceDiarySection';
 import { PhotoStrip } from '../Photos/PhotoStrip';
 import { PlaceHeading } from './PlaceHeading';
+import { PlaceTopBar } from './PlaceTopBar';
 import { PositionActions } from './PositionActions';
 import { Surroundings } from './Surroundings';
 import { VisitCard } from './VisitCard';
@@ -21,12 +22,16 @@ const HEADING_OVERLAP = 48;
 export function PlaceDetail({ place, tour }: { place: Place; tour: Tour }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const buttonPosition = { position: 'absolute', top: insets.top + spacing.sm } as const;
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const openEditor = () => navigation.navigate('PlaceEdit', { tourId: tour.id, placeId: place.id });
 
   return (
     <View style={styles.screen}>
-      <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}>
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+      >
         <View style={styles.picture}>
           <Surroundings place={place} color={place.color ?? tour.color} height={PICTURE_HEIGHT} />
         </View>
@@ -43,21 +48,8 @@ export function PlaceDetail({ place, tour }: { place: Place; tour: Tour }) {
           <PlaceDiarySection place={place} />
           <PositionActions place={place} />
         </View>
-      </ScrollView>
-      <IconButton
-        icon="chevron-left"
-        label="Back"
-        variant="glass"
-        style={[buttonPosition, styles.backButton]}
-        onPress={navigation.goBack}
-      />
-      <IconButton
-        icon="pencil-outline"
-        label="Edit place"
-        variant="glass"
-        style={[buttonPosition, styles.editButton]}
-        onPress={openEditor}
-      />
+      </Animated.ScrollView>
+      <PlaceTopBar name={place.name} scrollOffset={scrollOffset} onEdit={openEditor} />
     </View>
   );
 }
@@ -66,6 +58,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   picture: { height: PICTURE_HEIGHT, marginBottom: -HEADING_OVERLAP },
   content: { gap: spacing.gutter, paddingHorizontal: spacing.gutter },
-  backButton: { left: spacing.gutter },
-  editButton: { right: spacing.gutter },
 });

@@ -12,6 +12,7 @@ import { formatPosition } from '../../format/places';
 import type { ScreenProps } from '../../navigation/routes';
 
 const LINK_HIT_SLOP = 13;
+const LONG_NAME_LENGTH = 40;
 
 export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
   const navigation = useNavigation<ScreenProps<'PlaceDetail'>['navigation']>();
@@ -24,7 +25,7 @@ export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
 
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="headline">
+      <Text role="heading" variant={place.name.length > LONG_NAME_LENGTH ? 'figure' : 'headline'}>
         {place.name}
       </Text>
       <Row gap={spacing.xs} isWrapping>
@@ -34,7 +35,8 @@ export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
             {tour.name}
           </Text>
         </Touchable>
-        <Text variant="metadata">· {formatPosition(place)}</Text>
+        <Text variant="metadata">·</Text>
+        <Text variant="metadata">{formatPosition(place)}</Text>
       </Row>
     </View>
   );

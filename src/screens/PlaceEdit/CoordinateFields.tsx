@@ -6,8 +6,8 @@ import { parseCoordinatePair, type Axis } from '../../domain/geo/coordinateText'
 import { toCoordinateValues } from './placeForm';
 
 const FIELDS = [
-  { axis: 'lat', label: 'Latitude' },
-  { axis: 'lon', label: 'Longitude' },
+  { axis: 'lat', label: 'Latitude', placeholder: '−90 to 90' },
+  { axis: 'lon', label: 'Longitude', placeholder: '−180 to 180' },
 ] as const;
 
 // The numeric keypad of iOS has no minus sign.
@@ -34,10 +34,11 @@ export function CoordinateFields({ values, errors, onChange }: CoordinateFieldsP
 
   return (
     <Row style={styles.row}>
-      {FIELDS.map(({ axis, label }) => (
+      {FIELDS.map(({ axis, label, placeholder }) => (
         <TextField
           key={axis}
           label={label}
+          placeholder={placeholder}
           value={values[axis]}
           error={errors[axis]}
           keyboardType={KEYBOARD_TYPE}

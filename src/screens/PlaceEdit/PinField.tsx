@@ -18,10 +18,12 @@ interface PinFieldProps {
   position: LatLon | null;
   color: string;
   symbol: string;
+  /** Saving was refused for want of a position. */
+  isInvalid: boolean;
   onPositionChange: (position: LatLon, poiName: string | null) => void;
 }
 
-export function PinField(props: PinFieldProps) {
+export function PinField({ isInvalid, ...props }: PinFieldProps) {
   const { isLocating, locatePosition } = useCurrentPosition();
 
   async function moveToCurrentPosition(): Promise<void> {
@@ -31,12 +33,12 @@ export function PinField(props: PinFieldProps) {
   }
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isInvalid && styles.invalid]}>
       <View style={styles.map}>
         <PinMap {...props} />
       </View>
       <Row gap={0}>
-        <Text variant="metadata" style={styles.hint}>
+        <Text variant="metadata" color={isInvalid ? colors.danger : undefined} style={styles.hint}>
           {props.position ? 'Tap the map to move the pin' : 'Tap the map to set the pin'}
         </Text>
         <Button
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
+  invalid: { borderColor: colors.danger },
   map: { height: MAP_HEIGHT },
   hint: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.xs },
 });

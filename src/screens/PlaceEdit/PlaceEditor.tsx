@@ -24,7 +24,9 @@ export function PlaceEditor({ title, ...options }: PlaceEditorOptions & { title:
       playHaptic('error');
       Keyboard.dismiss();
       const offsets = fields.map((field) => fieldOffsets.current[field] ?? 0);
-      scrollRef.current?.scrollTo({ y: Math.min(...offsets) });
+      // Without coordinates to correct, the search and the map are the quicker way to a position.
+      const hasCoordinates = form.values.lat !== '' || form.values.lon !== '';
+      scrollRef.current?.scrollTo({ y: hasCoordinates ? Math.min(...offsets) : 0 });
     },
     onNextPlace() {
       setQuery('');
@@ -67,6 +69,7 @@ export function PlaceEditor({ title, ...options }: PlaceEditorOptions & { title:
         position={position}
         color={form.values.color ?? tour.color}
         symbol={form.values.symbol}
+        isInvalid={Boolean(form.errors.lat ?? form.errors.lon)}
         onPositionChange={(nextPosition, poiName) =>
           form.applyChoice({ position: nextPosition, name: poiName ?? undefined })
         }

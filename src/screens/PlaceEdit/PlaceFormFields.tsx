@@ -36,7 +36,7 @@ export function PlaceFormFields(props: PlaceFormFieldsProps) {
 
   return (
     <>
-      <View style={styles.group} onLayout={trackOffset('name', 'lat', 'lon')}>
+      <View style={styles.group} onLayout={trackOffset('name')}>
         <TextField
           label="Name"
           placeholder="Where did you stop?"
@@ -48,7 +48,6 @@ export function PlaceFormFields(props: PlaceFormFieldsProps) {
           onChangeText={(name) => setValues({ name })}
         />
         <PlacementField legs={legs} choice={editor.placementChoice} />
-        <CoordinateFields values={values} errors={errors} onChange={setValues} />
       </View>
       <ChoiceChips
         label="Kind"
@@ -65,6 +64,9 @@ export function PlaceFormFields(props: PlaceFormFieldsProps) {
           storedTimeZone={storedPlace && getTimeZone(storedPlace)}
           onChange={setValues}
         />
+      </View>
+      <View onLayout={trackOffset('lat', 'lon')}>
+        <CoordinateFields values={values} errors={errors} onChange={setValues} />
       </View>
       <SymbolPicker
         value={values.symbol}

@@ -14,6 +14,7 @@ import { LOGBOOK_TOPIC } from '../../db/topics';
 import { roundPosition, type LatLon } from '../../domain/geo/coordinates';
 import { parseCoordinatePair } from '../../domain/geo/coordinateText';
 import type { PlaceFields } from '../../domain/records';
+import { isLatitude, isLongitude } from '../../domain/schemas';
 import { formatPosition } from '../../format/places';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useAddressSearch, type AddressSearch } from './useAddressSearch';
@@ -33,7 +34,8 @@ interface SearchResultsProps {
 
 export function SearchResults(props: SearchResultsProps) {
   const position = parseCoordinatePair(props.query);
-  if (position) {
+  // A pair that is out of range can be a postcode, such as "114 55".
+  if (position && isLatitude(position.lat) && isLongitude(position.lon)) {
     return (
       <Card variant="list">
         <ListRow

@@ -2,7 +2,7 @@ import { getChangedFields } from '../../domain/changes';
 import type { LatLon } from '../../domain/geo/coordinates';
 import { parseCoordinate, stringifyCoordinate, type Axis } from '../../domain/geo/coordinateText';
 import type { Instant, PlaceFields } from '../../domain/records';
-import { getFormErrors, placeFieldsSchema } from '../../domain/schemas';
+import { getFormErrors, isLatitude, isLongitude, placeFieldsSchema } from '../../domain/schemas';
 import { sanitizeText } from '../../domain/text';
 import { getTimeZone, toInstant, toLocalDateTime, type LocalDateTime } from '../../domain/timeZone';
 
@@ -50,7 +50,7 @@ function parsePosition(values: Record<Axis, string>): LatLon {
 /** Returns null unless both coordinates are valid. */
 export function getFormPosition(values: Record<Axis, string>): LatLon | null {
   const position = parsePosition(values);
-  return Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180 ? position : null;
+  return isLatitude(position.lat) && isLongitude(position.lon) ? position : null;
 }
 
 function resolveInstant(

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList, {
+  type DragEndParams,
   type DraggableFlatListProps,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
@@ -19,6 +20,8 @@ import { usePlaceOrder, type PlaceItem } from './usePlaceOrder';
 /** Limits the list's pan gesture to the column of handles, so that the rest scrolls natively. */
 const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + spacing.md };
 const DRAG_ACTIVATION_DISTANCE = 5;
+/** In list heights. A dragged row disappears once its original position leaves the window. */
+const WINDOW_SIZE = { idle: 7, dragging: 31 };
 
 type DragState = Parameters<NonNullable<DraggableFlatListProps<PlaceItem>['onAnimValInit']>>[0];
 
@@ -38,6 +41,7 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
   const navigation = useNavigation();
   const listRef = useRef<FlatList<PlaceItem>>(null);
   const dragState = useRef<DragState>(null);
+  const [isDragging, setIsDragging] = useState(false);
   const { items, leadingDistanceM, movePlace } = usePlaceOrder(legs);
 
   const { placeHeight, legHeight } = getRowHeights(useWindowDimensions().fontScale);
@@ -52,6 +56,14 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
   useEffect(() => {
     if (selection?.source === 'map') scrollToPlace(selection.placeId);
   }, [selection]);
+
+  const previousItems = useRef(items);
+  useEffect(() => {
+    const knownIds = new Set(previousItems.current.map(({ place }) => place.id));
+    const addedItem = items.filter(({ place }) => !knownIds.has(place.id)).at(-1);
+    if (addedItem) scrollToPlace(addedItem.place.id);
+    previousItems.current = items;
+  }, [items]);
 
   function renderLeg(distanceM: number | null, insertIndex: number, positionLabel: string) {
     return distanceM === null ? null : (
@@ -68,7 +80,15 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
   function handleDragBegin(): void {
     // The list keeps the distance of an earlier swipe, and would not end a drag that never moves.
     dragState.current?.touchTranslate.set(0);
+    setIsDragging(true);
     playHaptic('light');
+  }
+
+  function handleDragEnd({ from, to }: DragEndParams<PlaceItem>): void {
+    setIsDragging(false);
+    if (from !== to) void movePlace(from, to);
+    // The list releases the row only when the data changes, and would go on scrolling at an edge.
+    else dragState.current?.activeIndexAnim.set(-1);
   }
 
   function renderItem({ item, drag, isActive }: RenderItemParams<PlaceItem>) {
@@ -101,16 +121,14 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
       renderItem={renderItem}
       getItemLayout={(_, index) => ({ index, length: itemHeight, offset: getItemOffset(index) })}
       ListHeaderComponent={renderLeg(leadingDistanceM, 0, 'before the first place')}
-      windowSize={7}
+      windowSize={isDragging ? WINDOW_SIZE.dragging : WINDOW_SIZE.idle}
       containerStyle={styles.container}
       dragHitSlop={DRAG_AREA}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       onAnimValInit={(values) => (dragState.current = values)}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => playHaptic('light')}
-      onDragEnd={({ from, to }) => {
-        if (from !== to) void movePlace(from, to);
-      }}
+      onDragEnd={handleDragEnd}
     />
   );
 }

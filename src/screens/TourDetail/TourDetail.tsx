@@ -40,7 +40,8 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
 
   function showTab(nextTab: TourTab): void {
     onTabChange(nextTab);
-    if (layout.index === SHEET_INDEX.collapsed) layout.setIndex(SHEET_INDEX.half);
+    if (nextTab !== 'places') layout.setIndex(SHEET_INDEX.expanded);
+    else if (layout.index === SHEET_INDEX.collapsed) layout.setIndex(SHEET_INDEX.half);
   }
 
   function handleMarkerPress({ id: placeId }: Place): void {

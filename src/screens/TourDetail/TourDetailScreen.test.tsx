@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildPlaces, buildTour } from '../../../test/factories';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
@@ -16,7 +16,11 @@ const THREE_PLACES = [
 async function renderTour(items: Parameters<typeof createRouteFixture>[0] = THREE_PLACES) {
   const fixture = await createRouteFixture(items);
   const { database, tour } = fixture;
-  const { device } = await renderApp({ route: 'TourDetail', params: { tourId: tour.id }, database });
+  const { device } = await renderApp({
+    route: 'TourDetail',
+    params: { tourId: tour.id },
+    database,
+  });
   await screen.findByRole('tab', { name: 'Places' });
   return { ...fixture, device };
 }
@@ -57,7 +61,7 @@ test('a tour with only waypoints has a distance and no places', async () => {
 test('pressing a marker selects its row', async () => {
   await renderTour();
 
-  await pressButton(/^Bonn$/);
+  fireEvent.press(within(screen.getByTestId('map')).getByLabelText('Bonn'));
 
   expect(getRow('Bonn')).toBeSelected();
 });

@@ -6,6 +6,9 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { colors, motion, radii, spacing } from '../../config/theme';
 import { SHEET_INDEX, type SheetLayout } from './useSheetLayout';
 
+/** Lets a tap that wobbles a little still reach the tabs. */
+const PAN_ACTIVATION_OFFSET: [number, number] = [-8, 8];
+
 const HeaderContext = createContext<ReactNode>(null);
 
 /** BottomSheet takes its handle as a component type, which would remount if it were a closure. */
@@ -59,7 +62,7 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
         animateOnMount={false}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
-        activeOffsetY={[-spacing.sm, spacing.sm]}
+        activeOffsetY={PAN_ACTIVATION_OFFSET}
         handleComponent={SheetHandle}
         backgroundComponent={null}
         // The defaults make the whole sheet one element, which hides its rows from a screen reader.
