@@ -1,8 +1,9 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { getRoute } from '../src/db/recordReader';
 import { getRoutePlaces } from '../src/domain/route/route';
 import type { RootStackParamList } from '../src/navigation/routes';
+import { pressControl } from './interactions';
 import { getCurrentRoute, renderApp } from './renderApp';
 import { createRouteFixture } from './routeFixture';
 
@@ -33,16 +34,7 @@ export async function renderPlaceEditor({
   return { ...fixture, device, getStoredPlaces };
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await fireEventAsync.press(button);
-}
-
-export function fillField(label: string, text: string): Promise<void> {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
 export async function saveAndClose(): Promise<void> {
-  await pressButton('Save');
+  await pressControl('Save');
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tours'));
 }

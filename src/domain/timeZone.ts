@@ -22,6 +22,7 @@ function getNauticalTimeZone(lon: number): string {
 /** Returns the IANA time zone at a position, without a network. */
 export function getTimeZone({ lat, lon }: LatLon): string {
   // The table of boundaries is 74 kB, so it is evaluated on first use instead of at launch.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
   const lookUp: typeof lookUpTimeZone = require('@photostructure/tz-lookup');
   const timeZone = lookUp(lat, lon);
   // A phone's zone database can be older than the table, and lack a recently added name.

@@ -50,7 +50,7 @@ export function VisitCard({ place, onAddTimes }: { place: Place; onAddTimes: () 
 
 function Fact({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`}>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.fact}>
       <Text variant="caption">{label}</Text>
       <Text variant="row">{value}</Text>
     </View>
@@ -59,5 +59,6 @@ function Fact({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  facts: { justifyContent: 'space-between', rowGap: spacing.sm },
+  facts: { rowGap: spacing.sm },
+  fact: { flexGrow: 1 },
 });

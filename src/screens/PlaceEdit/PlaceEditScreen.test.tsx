@@ -1,6 +1,7 @@
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressButton, renderPlaceEditor, saveAndClose } from '../../../test/placeEditor';
+import { changeText, pressControl } from '../../../test/interactions';
+import { renderPlaceEditor, saveAndClose } from '../../../test/placeEditor';
 import { getCurrentRoute } from '../../../test/renderApp';
 import { buildNamedPosition, toPosition } from '../../../test/routeFixture';
 import { updatePlace } from '../../services/places';
@@ -9,14 +10,12 @@ const MUNICH = { lat: 48.137, lon: 11.575 };
 const CALAIS = { name: 'Calais', lat: 50.9513, lon: 1.8587, leftAt: '2024-08-04T10:20:00.000Z' };
 const RECORDED_ROUTE = [buildNamedPosition('A', 0), 5, 10, buildNamedPosition('B', 15)];
 
-const chooseOption = (name: string) => fireEventAsync.press(screen.getByRole('radio', { name }));
-
 describe('fields', () => {
   test('saves coordinates typed with a decimal comma and a Unicode minus', async () => {
     const { getStoredPlaces } = await renderPlaceEditor();
-    await fillField('Name', 'Vík');
-    await fillField('Latitude', '63,42');
-    await fillField('Longitude', '−19,01');
+    await changeText('Name', 'Vík');
+    await changeText('Latitude', '63,42');
+    await changeText('Longitude', '−19,01');
 
     await saveAndClose();
 
@@ -26,7 +25,7 @@ describe('fields', () => {
   test.each(['Latitude', 'Longitude'])('a pair pasted into %s fills both fields', async (label) => {
     await renderPlaceEditor();
 
-    await fillField(label, '48.137, 11.575');
+    await changeText(label, '48.137, 11.575');
 
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('48.137');
     expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('11.575');
@@ -34,9 +33,9 @@ describe('fields', () => {
 
   test('an invalid latitude shows its error and keeps what was typed', async () => {
     await renderPlaceEditor({ position: MUNICH });
-    await fillField('Latitude', '200');
+    await changeText('Latitude', '200');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Latitude must be between −90 and 90.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('200');
@@ -45,7 +44,7 @@ describe('fields', () => {
   test('a kind brings its default symbol', async () => {
     const { getStoredPlaces } = await renderPlaceEditor({ position: MUNICH });
 
-    await chooseOption('Overnight');
+    await pressControl('Overnight', 'radio');
     await saveAndClose();
 
     expect(await getStoredPlaces()).toMatchObject([{ kind: 'overnight', symbol: 'bed' }]);
@@ -55,7 +54,7 @@ describe('fields', () => {
     const items = [{ ...CALAIS, symbol: 'tent' }];
     const { getStoredPlaces } = await renderPlaceEditor({ items, editedIndex: 0 });
 
-    await chooseOption('Overnight');
+    await pressControl('Overnight', 'radio');
     await saveAndClose();
 
     expect(await getStoredPlaces()).toMatchObject([{ kind: 'overnight', symbol: 'tent' }]);
@@ -65,7 +64,7 @@ describe('fields', () => {
     const { device } = await renderPlaceEditor();
     device.location.position = { lat: 48.1371549, lon: 11.5 };
 
-    await pressButton('My location');
+    await pressControl('My location');
 
     await waitFor(() => expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('48.137155'));
   });
@@ -75,16 +74,16 @@ describe('times', () => {
   test('the date picker opens at the departure from the previous place', async () => {
     await renderPlaceEditor({ items: [CALAIS] });
 
-    await pressButton(/^Arrival date/);
+    await pressControl(/^Arrival date/);
 
     expect(screen.getByLabelText('Picked date')).toHaveDisplayValue('2024-08-04');
   });
 
   test('a picked date means noon at the place', async () => {
     const { getStoredPlaces } = await renderPlaceEditor({ position: { lat: 35.68, lon: 139.77 } });
-    await pressButton(/^Arrival date/);
+    await pressControl(/^Arrival date/);
 
-    await fillField('Picked date', '2024-08-03');
+    await changeText('Picked date', '2024-08-03');
     await saveAndClose();
 
     expect(await getStoredPlaces()).toMatchObject([{ arrivedAt: '2024-08-03T03:00:00.000Z' }]);
@@ -115,7 +114,7 @@ describe('position in the route', () => {
     const position = toPosition(7, 0.5);
     const { describeRoute } = await renderPlaceEditor({ items: RECORDED_ROUTE, position });
 
-    await chooseOption('At the end');
+    await pressControl('At the end', 'radio');
     await saveAndClose();
 
     expect(await describeRoute()).toEqual(['A', 5, 10, 'B', 'Stop 3']);
@@ -125,10 +124,10 @@ describe('position in the route', () => {
     const items = [buildNamedPosition('A', 0), buildNamedPosition('B', 15)];
     const { describeRoute } = await renderPlaceEditor({ items, insertIndex: 1, position: MUNICH });
 
-    await pressButton('Save and add next');
+    await pressControl('Save and add next');
     await screen.findByRole('radio', { name: 'After Stop 3' });
-    await fillField('Name', 'Next');
-    await fillField('Latitude', '47, 11');
+    await changeText('Name', 'Next');
+    await changeText('Latitude', '47, 11');
     await saveAndClose();
 
     expect(await describeRoute()).toEqual(['A', 'Stop 3', 'Next', 'B']);
@@ -150,9 +149,9 @@ describe('saving', () => {
 
   test('"Done" closes the empty form after "Save and add next"', async () => {
     await renderPlaceEditor({ position: MUNICH });
-    await pressButton('Save and add next');
+    await pressControl('Save and add next');
 
-    await pressButton('Done');
+    await pressControl('Done');
 
     expect(getCurrentRoute()?.name).toBe('Tours');
   });
@@ -162,7 +161,7 @@ describe('saving', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     jest.spyOn(database, 'runTransaction').mockRejectedValueOnce(new Error('disk full'));
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText(/Couldn’t save this place/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stop 1');
@@ -170,7 +169,7 @@ describe('saving', () => {
 
   test('a change that arrives during an edit is neither shown nor overwritten', async () => {
     const editor = await renderPlaceEditor({ items: [CALAIS], editedIndex: 0 });
-    await fillField('Notes', 'Ferry');
+    await changeText('Notes', 'Ferry');
 
     await act(() => updatePlace(editor.database, editor.places[0]!.id, { name: 'Port' }));
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Calais');
@@ -181,20 +180,20 @@ describe('saving', () => {
 
   test('closing a changed form asks first', async () => {
     await renderPlaceEditor();
-    await fillField('Name', 'Vík');
+    await changeText('Name', 'Vík');
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('Undo restores a deleted place', async () => {
     const { describeRoute } = await renderPlaceEditor({ items: RECORDED_ROUTE, editedIndex: 0 });
-    await pressButton('Delete place');
+    await pressControl('Delete place');
     await screen.findByText('Place deleted');
     expect(await describeRoute()).toEqual([5, 10, 'B']);
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     await waitFor(async () => expect(await describeRoute()).toEqual(['A', 5, 10, 'B']));
   });

@@ -52,6 +52,7 @@ export function PlaceEditor({ title, ...options }: PlaceEditorOptions & { title:
       <SearchField
         ref={searchRef}
         label="Search for a place or address"
+        placeholder="Find a place or address"
         autoFocus={!storedPlace && !initialPosition}
         value={query}
         onChangeText={setQuery}

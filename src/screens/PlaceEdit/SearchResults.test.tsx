@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { mockGeocoder } from '../../../test/fakes/geocoder';
-import { fillField, pressButton, renderPlaceEditor } from '../../../test/placeEditor';
+import { changeText, pressControl } from '../../../test/interactions';
+import { renderPlaceEditor } from '../../../test/placeEditor';
 import { apiClient } from '../../services/api/client';
 
 const MUNICH = { name: 'Munich', address: 'Bavaria, Germany', lat: 48.13715449, lon: 11.5756 };
 
-const searchFor = (query: string) => fillField('Search for a place or address', query);
+const searchFor = (query: string) => changeText('Search for a place or address', query);
 
 afterEach(() => {
   apiClient.defaults.baseURL = undefined;
@@ -17,7 +18,7 @@ test('a result fills the name and the position', async () => {
   await renderPlaceEditor();
   await searchFor('mun');
 
-  await pressButton(/Bavaria/);
+  await pressControl(/Bavaria/);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Munich');
   expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('48.137154');
@@ -26,10 +27,10 @@ test('a result fills the name and the position', async () => {
 test('a result leaves a typed name alone', async () => {
   mockGeocoder(() => [MUNICH]);
   await renderPlaceEditor();
-  await fillField('Name', 'Anna’s flat');
+  await changeText('Name', 'Anna’s flat');
   await searchFor('mun');
 
-  await pressButton(/Bavaria/);
+  await pressControl(/Bavaria/);
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Anna’s flat');
 });
@@ -60,7 +61,7 @@ test('pasted coordinates are offered without a request', async () => {
   await renderPlaceEditor();
   await searchFor('48.137, 11.575');
 
-  await pressButton(/Use these coordinates/);
+  await pressControl(/Use these coordinates/);
 
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('11.575');
   expect(requests).toEqual([]);
@@ -95,7 +96,7 @@ test('a failed search can be tried again', async () => {
   await screen.findByText('Address search is unavailable');
   mockGeocoder(() => [MUNICH]);
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Munich')).toBeOnTheScreen();
 });

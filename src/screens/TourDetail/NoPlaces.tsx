@@ -1,13 +1,18 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 
+/** In a lower window, the half-open sheet has room for the text alone. */
+const MIN_HEIGHT_FOR_ICON = 760;
+
 export function NoPlaces({ hasPath }: { hasPath: boolean }) {
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const icon = hasPath ? 'map-marker-path' : 'map-marker-plus';
   return (
     <ScrollView>
       <EmptyState
         isCompact
-        icon={hasPath ? 'map-marker-path' : 'map-marker-plus'}
+        icon={hasIcon ? icon : undefined}
         title={hasPath ? 'A path without places' : 'No places yet'}
         message={
           hasPath

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
   type DraggableFlatListProps,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
 
 import { playHaptic } from '../../components/haptics';
 import { spacing } from '../../config/theme';
@@ -16,6 +15,7 @@ import { LegRow } from './LegRow';
 import { DRAG_HANDLE_WIDTH, getRowHeights } from './placeListMetrics';
 import { PlaceRow } from './PlaceRow';
 import { usePlaceOrder, type PlaceItem } from './usePlaceOrder';
+import { usePlaceScrolling, type PlaceSelection } from './usePlaceScrolling';
 
 /** Limits the list's pan gesture to the column of handles, so that the rest scrolls natively. */
 const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + spacing.md };
@@ -24,11 +24,6 @@ const DRAG_ACTIVATION_DISTANCE = 5;
 const WINDOW_SIZE = { idle: 7, dragging: 31 };
 
 type DragState = Parameters<NonNullable<DraggableFlatListProps<PlaceItem>['onAnimValInit']>>[0];
-
-export interface PlaceSelection {
-  placeId: string;
-  source: 'map' | 'list';
-}
 
 interface PlaceListProps {
   tour: Tour;
@@ -39,7 +34,6 @@ interface PlaceListProps {
 
 export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProps) {
   const navigation = useNavigation();
-  const listRef = useRef<FlatList<PlaceItem>>(null);
   const dragState = useRef<DragState>(null);
   const [isDragging, setIsDragging] = useState(false);
   const { items, leadingDistanceM, movePlace } = usePlaceOrder(legs);
@@ -48,22 +42,7 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
   const itemHeight = placeHeight + legHeight;
   const headerHeight = leadingDistanceM === null ? 0 : legHeight;
   const getItemOffset = (index: number): number => headerHeight + index * itemHeight;
-
-  const scrollToPlace = useEffectEvent((placeId: string) => {
-    const item = items.find(({ place }) => place.id === placeId);
-    if (item) listRef.current?.scrollToOffset({ offset: getItemOffset(item.index) });
-  });
-  useEffect(() => {
-    if (selection?.source === 'map') scrollToPlace(selection.placeId);
-  }, [selection]);
-
-  const previousItems = useRef(items);
-  useEffect(() => {
-    const knownIds = new Set(previousItems.current.map(({ place }) => place.id));
-    const addedItem = items.filter(({ place }) => !knownIds.has(place.id)).at(-1);
-    if (addedItem) scrollToPlace(addedItem.place.id);
-    previousItems.current = items;
-  }, [items]);
+  const { listRef, onContentSizeChange } = usePlaceScrolling(items, selection, getItemOffset);
 
   function renderLeg(distanceM: number | null, insertIndex: number, positionLabel: string) {
     return distanceM === null ? null : (
@@ -125,6 +104,7 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
       containerStyle={styles.container}
       dragHitSlop={DRAG_AREA}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onContentSizeChange={onContentSizeChange}
       onAnimValInit={(values) => (dragState.current = values)}
       onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => playHaptic('light')}

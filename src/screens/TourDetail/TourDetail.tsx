@@ -14,12 +14,13 @@ import type { TourSummary } from '../../domain/route/summary';
 import { useLivePosition } from '../../hooks/useRecording';
 import { DiaryTimeline } from '../Diary/DiaryTimeline';
 import { NoPlaces } from './NoPlaces';
-import { PlaceList, type PlaceSelection } from './PlaceList';
+import { PlaceList } from './PlaceList';
 import { TourFooter } from './TourFooter';
 import { TourSheet } from './TourSheet';
 import { TourSheetHeader, type TourTab } from './TourSheetHeader';
 import { TourStats } from './TourStats';
 import { TourTopBar } from './TourTopBar';
+import type { PlaceSelection } from './usePlaceScrolling';
 import { SHEET_INDEX, useSheetLayout } from './useSheetLayout';
 
 interface TourDetailProps {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildPlaces, buildTour } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { buildNamedPosition, createRouteFixture } from '../../../test/routeFixture';
 import { getLiveRecord } from '../../db/recordReader';
@@ -26,10 +27,6 @@ async function renderTour(items: Parameters<typeof createRouteFixture>[0] = THRE
 }
 
 const getRow = (name: string) => screen.getByRole('button', { name: `${name}, Stop` });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function moveRow(name: string, actionName: string) {
   fireEvent(getRow(name), 'accessibilityAction', { nativeEvent: { actionName } });
@@ -105,7 +102,7 @@ test('Undo restores the order in the list', async () => {
   await renderTour();
   moveRow('Aalen', 'moveDown');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   await waitFor(() => expect(screen.getAllByTestId('place-row')[0]).toHaveTextContent(/Aalen/));
 });
@@ -144,8 +141,8 @@ test('the Stats tab shows the places by kind, the tags and the notes', async () 
 
 test('the menu changes the map style', async () => {
   await renderTour();
-  await pressButton('Tour menu');
-  await pressButton(/Map style/);
+  await pressControl('Tour menu');
+  await pressControl(/Map style/);
 
   fireEvent.press(await screen.findByRole('radio', { name: /Satellite/ }));
 
@@ -154,10 +151,10 @@ test('the menu changes the map style', async () => {
 
 test('the menu deletes the tour after a confirmation', async () => {
   const { database, tour } = await renderTour();
-  await pressButton('Tour menu');
-  await pressButton(/Delete tour/);
+  await pressControl('Tour menu');
+  await pressControl(/Delete tour/);
 
-  await pressButton(/^Delete$/);
+  await pressControl(/^Delete$/);
 
   await screen.findByText('Tour deleted');
   expect(getCurrentRoute()?.name).toBe('Tours');

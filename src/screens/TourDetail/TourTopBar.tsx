@@ -26,6 +26,8 @@ export function TourTopBar({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }
             role="heading"
             variant="row"
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.85}
             maxFontSizeMultiplier={1.4}
             style={styles.name}
           >
@@ -44,7 +46,7 @@ const styles = StyleSheet.create({
     flex: 1,
     height: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
   titleContent: { justifyContent: 'center' },
   name: { flexShrink: 1 },
