@@ -10,8 +10,6 @@ const transformedPackages = [
   '@exodus/bytes',
   '@rapideditor',
   'pako',
-  'supercluster',
-  'kdbush',
   'd3-[^/]*',
   'internmap',
 ];
