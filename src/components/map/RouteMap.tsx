@@ -44,6 +44,8 @@ interface RouteMapProps {
   selectedPlaceId?: string | null;
   padding?: Padding;
   handles?: RouteHandle[];
+  /** Leaves the camera where it is when the route changes, for editing it. */
+  holdsCamera?: boolean;
   /** The traveller's position while the tour is being recorded. */
   livePosition?: LatLon | null;
   onPlacePress?: (place: Place) => void;
@@ -95,7 +97,10 @@ export function RouteMap({ ref, tour, legs, padding = NO_PADDING, ...props }: Ro
   });
   useEffect(() => revealNewPlaces(), [places]);
 
-  const reportViewport = useEffectEvent((current: Viewport) => props.onViewportChange?.(current));
+  const reportViewport = useEffectEvent((current: Viewport) => {
+    if (props.holdsCamera) camera.releaseFit();
+    props.onViewportChange?.(current);
+  });
   useEffect(() => {
     if (viewport) reportViewport(viewport);
   }, [viewport]);

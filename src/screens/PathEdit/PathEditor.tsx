@@ -14,7 +14,6 @@ import { projectPoint } from '../../domain/geo/mercator';
 import { projectDots } from '../../domain/map/dots';
 import { selectHandles } from '../../domain/map/handles';
 import type { Viewport } from '../../domain/map/viewport';
-import type { Waypoint } from '../../domain/records';
 import { getRoutePlaces, type Leg } from '../../domain/route/route';
 import type { TourSummary } from '../../domain/route/summary';
 import { formatCount, formatDistance } from '../../format/numbers';
@@ -51,36 +50,19 @@ export function PathEditor({ tour, legs }: PathEditorProps) {
   const selected = waypoints.find(({ id }) => id === selectedId);
   const handleWaypoints = new Set([...(handles?.waypoints ?? []), ...(selected ? [selected] : [])]);
 
-  /** Without this, the map would fit itself to the route again after each edit. */
-  function holdCamera(): void {
-    if (viewport) mapRef.current?.focusPosition(viewport.camera.center);
-  }
-
-  function handleMove(waypoint: Waypoint, position: LatLon): void {
-    holdCamera();
-    edits.move(waypoint, position);
-  }
+  const routeHandles = [...handleWaypoints].map((waypoint, index): RouteHandle => ({
+    id: waypoint.id,
+    position: waypoint,
+    accessibilityLabel: `Waypoint ${index + 1}`,
+    isSelected: waypoint === selected,
+    onPress: () => setSelectedId(waypoint === selected ? null : waypoint.id),
+    onDragEnd: (position) => edits.move(waypoint, position),
+  }));
 
   function handleMapPress(position: LatLon): void {
-    if (selected) {
-      handleMove(selected, position);
-      setSelectedId(null);
-    } else {
-      holdCamera();
-      edits.add(position);
-    }
-  }
-
-  const routeHandles: RouteHandle[] = [];
-  for (const waypoint of handleWaypoints) {
-    routeHandles.push({
-      id: waypoint.id,
-      position: waypoint,
-      accessibilityLabel: `Waypoint ${routeHandles.length + 1}`,
-      isSelected: waypoint === selected,
-      onPress: () => setSelectedId(waypoint === selected ? null : waypoint.id),
-      onDragEnd: (position) => handleMove(waypoint, position),
-    });
+    if (selected) edits.move(selected, position);
+    else edits.add(position);
+    setSelectedId(null);
   }
 
   const footer = (
@@ -144,6 +126,7 @@ export function PathEditor({ tour, legs }: PathEditorProps) {
           onViewportChange={setViewport}
           onPress={handleMapPress}
           handles={routeHandles}
+          holdsCamera
         />
         <IconButton
           icon="fit-to-screen-outline"
