@@ -5,6 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 
 import { colors, radii, spacing } from '../config/theme';
 import type { ConfirmationOptions } from '../stores/confirmationStore';
+import { useOverlayRegistration } from '../stores/overlayStore';
 import { Button } from './Button';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ interface ConfirmDialogProps extends ConfirmationOptions {
 
 export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', onConfirm, onCancel } = props;
+  useOverlayRegistration(props.isOpen);
   if (!props.isOpen) return null;
 
   return (

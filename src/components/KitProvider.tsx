@@ -1,4 +1,5 @@
 import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { IconName } from '../config/icons';
 import { paperTheme } from '../config/theme';
 import { resolveConfirmation, useConfirmationStore } from '../stores/confirmationStore';
+import { useIsOverlayOpen } from '../stores/overlayStore';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Icon } from './Icon';
 import { SnackbarHost } from './SnackbarHost';
@@ -28,6 +30,21 @@ function ConfirmationHost() {
   );
 }
 
+/** Keeps screen readers inside an open sheet or dialog, which `aria-modal` does not on Android. */
+function OverlayBackground({ children }: { children: ReactNode }) {
+  const isOverlayOpen = useIsOverlayOpen();
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isOverlayOpen}
+      importantForAccessibility={isOverlayOpen ? 'no-hide-descendants' : 'auto'}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Sheets and dialogs render at this level, so they see only the providers above it. */
 export function KitProvider({ children }: { children: ReactNode }) {
   const scale = useReducedMotion() ? 0 : 1;
@@ -35,10 +52,12 @@ export function KitProvider({ children }: { children: ReactNode }) {
   return (
     <KeyboardProvider>
       <PaperProvider theme={theme} settings={paperSettings}>
-        {children}
+        <OverlayBackground>{children}</OverlayBackground>
         <ConfirmationHost />
         <SnackbarHost />
       </PaperProvider>
     </KeyboardProvider>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

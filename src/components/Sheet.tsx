@@ -21,6 +21,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, spacing } from '../config/theme';
+import { useOverlayRegistration } from '../stores/overlayStore';
 import { Footer } from './Footer';
 import { Text } from './Text';
 
@@ -42,6 +43,7 @@ interface SheetProps {
 
 /** A modal bottom sheet. Its content is mounted only while it is open. */
 export function Sheet(props: SheetProps) {
+  useOverlayRegistration(props.isOpen);
   useEffect(() => {
     if (props.isOpen) Keyboard.dismiss();
   }, [props.isOpen]);
@@ -87,7 +89,11 @@ function OpenSheet({ onClose, title, subtitle, footer, isFullHeight, children }:
       exiting={FadeOut.duration(FADE_DURATION_MS)}
       style={styles.overlay}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
+      >
         <Pressable
           role="button"
           aria-label="Close"

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Portal, Snackbar } from 'react-native-paper';
 
@@ -10,6 +11,10 @@ const ACTION_DURATION_MS = 8000;
 
 export function SnackbarHost() {
   const message = useSnackbarStore((state) => state.message);
+  useEffect(() => {
+    // Paper announces a snackbar through a live region, which iOS lacks.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text);
+  }, [message]);
   if (!message) return null;
 
   const { id, text, action } = message;

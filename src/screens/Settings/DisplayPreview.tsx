@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Polyline, Rect } from 'react-native-svg';
 
-import { Icon } from '../../components/Icon';
+import { MARKER_BOX_SIZE, PlaceMarker } from '../../components/map/PlaceMarker';
 import { Text } from '../../components/Text';
 import { applyAlpha } from '../../config/colorMath';
 import { DEFAULT_TOUR_COLOR } from '../../config/palette';
 import { MAP_STYLE_LABELS, type DeviceSettings } from '../../config/settings';
-import { colors, fonts, radii, sizes, spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import { formatDistance } from '../../format/numbers';
 
 const WIDTH = 320;
@@ -18,8 +18,8 @@ const RELIEF_PATH =
 const ROADS_PATH =
   'M0 98C60 104 96 78 122 44S136 10 132 0M122 44c40-6 70 22 84 68M320 18c-40 20-60 60-66 94';
 
-const START = { x: 36, y: 58, icon: 'flag', label: 'Start' } as const;
-const END = { x: 284, y: 50, icon: 'bed', label: 'Hotel' } as const;
+const START = { x: 36, y: 58, symbol: 'flag', label: 'Start' };
+const END = { x: 284, y: 50, symbol: 'bed', label: 'Hotel' };
 const WAYPOINTS = [
   { x: 90, y: 34 },
   { x: 122, y: 62 },
@@ -71,24 +71,15 @@ export function DisplayPreview({ settings }: { settings: DeviceSettings }) {
             <Circle key={x} cx={x} cy={y} r={3.5} fill={colors.white} stroke={colors.background} />
           ))}
       </Svg>
-      {[START, END].map(({ x, y, icon, label }) => (
+      {[START, END].map(({ x, y, symbol, label }) => (
         <View
           key={label}
           style={[styles.marker, { left: `${(x / WIDTH) * 100}%`, top: `${(y / HEIGHT) * 100}%` }]}
         >
-          <View style={styles.disc}>
-            <Icon name={icon} size={16} color={colors.onAccent} />
-          </View>
-          {showLabels && (
-            <Text
-              variant="caption"
-              color={colors.text}
-              allowFontScaling={false}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          )}
+          <PlaceMarker
+            appearance={{ color: DEFAULT_TOUR_COLOR, symbol }}
+            label={showLabels ? label : null}
+          />
         </View>
       ))}
       <Text variant="caption" color={colors.text} allowFontScaling={false} style={styles.distance}>
@@ -100,23 +91,6 @@ export function DisplayPreview({ settings }: { settings: DeviceSettings }) {
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: WIDTH / HEIGHT, overflow: 'hidden', borderRadius: radii.tile },
-  marker: {
-    position: 'absolute',
-    width: 2 * sizes.marker,
-    marginLeft: -sizes.marker,
-    marginTop: -sizes.marker / 2,
-    alignItems: 'center',
-  },
-  disc: {
-    width: sizes.marker,
-    height: sizes.marker,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.white,
-    backgroundColor: DEFAULT_TOUR_COLOR,
-  },
-  label: { marginTop: 2, fontFamily: fonts.bold },
+  marker: { position: 'absolute', width: MARKER_BOX_SIZE, margin: -MARKER_BOX_SIZE / 2 },
   distance: { position: 'absolute', top: spacing.sm, left: spacing.md },
 });

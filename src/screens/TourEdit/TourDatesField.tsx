@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { DateField } from '../../components/DateField';
 import { FieldError } from '../../components/Field';
@@ -8,17 +8,17 @@ import type { TourFields } from '../../domain/records';
 
 type TourDates = Pick<TourFields, 'startDate' | 'endDate'>;
 
-interface TourDatesFieldProps {
+interface TourDatesFieldProps extends Pick<ViewProps, 'onLayout'> {
   dates: TourDates;
   /** The end date's error. */
   error?: string;
   onChange: (changes: Partial<TourDates>) => void;
 }
 
-export function TourDatesField({ dates, error, onChange }: TourDatesFieldProps) {
+export function TourDatesField({ dates, error, onChange, onLayout }: TourDatesFieldProps) {
   return (
-    <View style={styles.container}>
-      <Row style={styles.row}>
+    <View onLayout={onLayout} style={styles.container}>
+      <Row isWrapping style={styles.row}>
         <DateField
           label="Start"
           value={dates.startDate}
@@ -44,6 +44,7 @@ export function TourDatesField({ dates, error, onChange }: TourDatesFieldProps) 
 
 const styles = StyleSheet.create({
   container: { alignItems: 'flex-end', gap: spacing.sm },
-  row: { alignSelf: 'stretch', alignItems: 'flex-start' },
-  field: { flex: 1 },
+  row: { alignSelf: 'stretch', alignItems: 'flex-start', rowGap: spacing.md },
+  // The fields stack on a screen that is too narrow for two whole dates.
+  field: { flexGrow: 1, flexBasis: 156 },
 });

@@ -21,6 +21,7 @@ export function TourForm({ title, data }: { title: string; data: TourFormData })
   const { form, isSaving, confirmDeletion } = useTourForm(data);
   const { values, errors } = form;
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const datesOffsetY = useRef(0);
   const defaultSymbol = TOUR_TYPE_INFO[values.type].icon;
 
   function updateValues(changes: Partial<TourFields>): void {
@@ -37,7 +38,8 @@ export function TourForm({ title, data }: { title: string; data: TourFormData })
     const currentErrors = await form.validateForm();
     if (Object.keys(currentErrors).length > 0) {
       playHaptic('error');
-      if (currentErrors.name || currentErrors.endDate) scrollRef.current?.scrollTo({ y: 0 });
+      if (currentErrors.name) scrollRef.current?.scrollTo({ y: 0 });
+      else if (currentErrors.endDate) scrollRef.current?.scrollTo({ y: datesOffsetY.current });
       else scrollRef.current?.scrollToEnd();
     }
     await form.submitForm();
@@ -68,7 +70,12 @@ export function TourForm({ title, data }: { title: string; data: TourFormData })
         value={values.type}
         onChange={changeType}
       />
-      <TourDatesField dates={values} error={errors.endDate} onChange={updateValues} />
+      <TourDatesField
+        dates={values}
+        error={errors.endDate}
+        onChange={updateValues}
+        onLayout={(event) => (datesOffsetY.current = event.nativeEvent.layout.y)}
+      />
       <ColorPicker value={values.color} onChange={(color) => color && updateValues({ color })} />
       <SymbolPicker
         value={values.symbol}
