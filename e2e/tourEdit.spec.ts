@@ -1,5 +1,5 @@
 import { buildTour } from '../test/factories';
-import { expect, navigateTo, openApp, test } from './support';
+import { expect, navigateTo, openApp, restartApp, test } from './support';
 import { pickDate } from './support/pickDate';
 
 test('acceptance 1: a new red bike tour is the only row of the list', async ({ page }) => {
@@ -40,9 +40,10 @@ test('a double click on Save creates one tour', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Alps 2024');
 
   await page.getByRole('button', { name: 'Save' }).dblclick();
-  await navigateTo(page, 'Tours');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+  await restartApp(page);
 
-  await expect(page.getByTestId('tour-row').filter({ visible: true })).toHaveCount(1);
+  await expect(page.getByTestId('tour-row')).toHaveCount(1);
 });
 
 test('typing in the middle of a sheet field keeps the caret position', async ({ page }) => {

@@ -1,9 +1,9 @@
-import { format } from 'date-fns';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { colors, sizes, spacing } from '../config/theme';
 import type { DatePickerMode } from '../device/datePicker';
+import { getToday } from '../domain/today';
 import { formatDate, formatTime } from '../format/dates';
 import { useDevice } from '../hooks/useDevice';
 import { ClearButton } from './ClearButton';
@@ -17,7 +17,7 @@ const MODES = {
     icon: 'calendar-blank-outline',
     placeholder: 'Add date',
     formatValue: formatDate,
-    getDefaultValue: () => format(new Date(), 'yyyy-MM-dd'),
+    getDefaultValue: getToday,
   },
   time: {
     icon: 'clock-outline',

@@ -29,6 +29,7 @@ export function TextField({
   // Inside a sheet or dialog, Paper's Portal delivers `value` one commit late, and the native input
   // would revert each keystroke and move the caret. The typed text bridges that commit.
   const [typedText, setTypedText] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- It joins the Portal's own update.
   useLayoutEffect(() => setTypedText(undefined), [typedText]);
 
   return (

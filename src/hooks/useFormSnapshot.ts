@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
@@ -9,5 +10,13 @@ export function useFormSnapshot<Data>(
   load: (database: Database) => Promise<Data>,
 ): UseQueryResult<Data> {
   const database = useDatabase();
-  return useQuery({ queryKey: ['form', useId()], queryFn: () => load(database), gcTime: 0 });
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: ['form', useId()],
+    queryFn: () => load(database),
+    gcTime: 0,
+    // Null data stands for a deleted record, which the user may restore on another screen.
+    enabled: isFocused,
+    staleTime: ({ state }) => (state.data === null ? 0 : Infinity),
+  });
 }

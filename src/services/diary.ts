@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { randomUUID } from 'expo-crypto';
 
 import type { Database } from '../db/database';
@@ -9,6 +8,7 @@ import { getChangedFields } from '../domain/changes';
 import { proposeEntryDate, type DiaryTarget } from '../domain/diary';
 import type { CalendarDate, DiaryFields, Place, Tour } from '../domain/records';
 import { getTimeZone, toLocalDateTime } from '../domain/timeZone';
+import { getToday } from '../domain/today';
 
 export interface DiaryEditorData {
   target: DiaryTarget;
@@ -30,7 +30,7 @@ async function proposeDate(
   if (place && instant) return toLocalDateTime(instant, getTimeZone(place)).date;
 
   const latestEntry = (await listTourEntries(database, tour.id)).at(-1);
-  return proposeEntryDate(tour, latestEntry?.date ?? null, format(new Date(), 'yyyy-MM-dd'));
+  return proposeEntryDate(tour, latestEntry?.date ?? null, getToday());
 }
 
 /** Returns null if the entry or its owner is deleted. */

@@ -11,7 +11,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { filterCatalog, type CatalogGroup } from './catalog';
 
-const MIN_CELL_WIDTH = 80;
+const MIN_CELL_WIDTH = 74;
 
 interface CatalogSheetProps {
   title: string;
@@ -27,8 +27,9 @@ interface CatalogSheetProps {
 export function CatalogSheet(props: CatalogSheetProps) {
   const { title, searchLabel, groups, selectedValue, renderPreview, onSelect, onClose } = props;
   const [query, setQuery] = useState('');
-  const gridWidth = useWindowDimensions().width - 2 * spacing.md;
-  const columnCount = Math.max(4, Math.floor(gridWidth / MIN_CELL_WIDTH));
+  const { width, fontScale } = useWindowDimensions();
+  const minCellWidth = MIN_CELL_WIDTH * Math.min(Math.max(fontScale, 1), 2);
+  const columnCount = Math.floor((width - 2 * spacing.md) / minCellWidth);
   const sections = filterCatalog(groups, query).map((group) => ({
     key: group.title,
     data: splitIntoBatches(group.items, columnCount),

@@ -1,4 +1,4 @@
-import { FormLoader } from '../../components/FormLoader';
+import { RecordFallback } from '../../components/RecordFallback';
 import { useFormSnapshot } from '../../hooks/useFormSnapshot';
 import type { ScreenProps } from '../../navigation/routes';
 import { loadDiaryEditorData } from '../../services/diary';
@@ -7,12 +7,6 @@ import { DiaryEditor } from './DiaryEditor';
 export function DiaryEditScreen({ route: { params } }: ScreenProps<'DiaryEdit'>) {
   const title = 'entryId' in params ? 'Edit entry' : 'New entry';
   const query = useFormSnapshot((database) => loadDiaryEditorData(database, params));
-  return (
-    <FormLoader
-      title={title}
-      recordName="entry"
-      query={query}
-      renderForm={(data) => <DiaryEditor title={title} data={data} />}
-    />
-  );
+  if (query.data) return <DiaryEditor title={title} data={query.data} />;
+  return <RecordFallback title={title} backIcon="close" recordName="entry" queries={[query]} />;
 }

@@ -159,3 +159,14 @@ test('cancelling the deletion keeps the tour', async () => {
 
   expect(await listTourSummaries(database)).toHaveLength(1);
 });
+
+test('the form opens once its deleted tour has been restored', async () => {
+  const records = { tours: [{ ...tour, deleted: true }] };
+  const { database } = await renderApp({ route: 'TourEdit', params: { tourId: tour.id }, records });
+  await pressControl('Recently deleted');
+  await act(() => seedRecords(database, { tours: [tour] }));
+
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue(tour.name);
+});

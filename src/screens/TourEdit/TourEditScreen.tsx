@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { FormLoader } from '../../components/FormLoader';
+import { RecordFallback } from '../../components/RecordFallback';
 import { DEFAULT_TOUR_COLOR, QUICK_COLORS } from '../../config/palette';
 import { TOUR_TYPE_INFO } from '../../config/symbols';
 import type { Database } from '../../db/database';
@@ -19,7 +19,9 @@ async function createDefaultFields(database: Database): Promise<TourFields> {
     startDate: null,
     endDate: null,
     // Tours that keep the proposed colour then differ from each other on the map.
-    color: (await findLeastUsedColor(database, QUICK_COLORS)) ?? DEFAULT_TOUR_COLOR,
+    color:
+      (await findLeastUsedColor(database, [DEFAULT_TOUR_COLOR, ...QUICK_COLORS])) ??
+      DEFAULT_TOUR_COLOR,
     symbol: TOUR_TYPE_INFO.car.icon,
     tags: [],
     notes: '',
@@ -39,12 +41,6 @@ export function TourEditScreen({ route }: ScreenProps<'TourEdit'>) {
   const tourId = route.params?.tourId;
   const title = tourId ? 'Edit tour' : 'New tour';
   const query = useFormSnapshot((database) => loadFormData(database, tourId));
-  return (
-    <FormLoader
-      title={title}
-      recordName="tour"
-      query={query}
-      renderForm={(data) => <TourForm title={title} data={data} />}
-    />
-  );
+  if (query.data) return <TourForm title={title} data={query.data} />;
+  return <RecordFallback title={title} backIcon="close" recordName="tour" queries={[query]} />;
 }

@@ -6,13 +6,11 @@ import type { TourFields } from '../../domain/records';
 import { getFormErrors, tourFieldsSchema } from '../../domain/schemas';
 import { sanitizeText } from '../../domain/text';
 import { useDatabase } from '../../hooks/useDatabase';
+import { useDeleteTour } from '../../hooks/useDeleteTour';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { deleteRecord, restoreRecord } from '../../services/edits';
 import { createTour, updateTour } from '../../services/tours';
-import { requestConfirmation } from '../../stores/confirmationStore';
-import { showUndoSnackbar } from '../../stores/snackbarStore';
 
 export interface TourFormData {
   tourId: string;
@@ -42,10 +40,6 @@ export function useTourForm({ tourId, isNew, initialValues }: TourFormData): Tou
         : updateTour(database, tourId, getChangedFields(normalizeFields(initialValues), fields)),
     { failureMessage: 'Couldn’t save this tour. Please try again.', runsOnce: true },
   );
-  const deletion = useWriteAction(() => deleteRecord(database, 'tours', tourId), {
-    failureMessage: 'Couldn’t delete this tour. Please try again.',
-    runsOnce: true,
-  });
 
   const form = useFormik<TourFields>({
     initialValues,
@@ -58,19 +52,11 @@ export function useTourForm({ tourId, isNew, initialValues }: TourFormData): Tou
     },
   });
   const allowLeave = useLeaveGuard(form.dirty);
+  const deleteTour = useDeleteTour(allowLeave);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Delete this tour?',
-      message: `“${initialValues.name}” goes with its places, path and diary. You can bring it back for 90 days, from Recently deleted in Settings.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed || !(await deletion.run())) return;
-    allowLeave();
-    navigation.popTo('Tours');
-    showUndoSnackbar('Tour deleted', () => restoreRecord(database, 'tours', tourId));
-  }
-
-  return { form, isSaving: saving.isPending, confirmDeletion };
+  return {
+    form,
+    isSaving: saving.isPending,
+    confirmDeletion: () => deleteTour({ id: tourId, name: initialValues.name }),
+  };
 }
