@@ -59,7 +59,7 @@ export function formatTime(time: string): string {
 }
 
 /** "14:10". `timeZone` is an IANA name and defaults to the device's. */
-export function formatInstantTime(instant: Instant, timeZone?: string): string {
+function formatInstantTime(instant: Instant, timeZone?: string): string {
   return getDateFormatter({ ...TIME_OPTIONS, timeZone }).format(new Date(instant));
 }
 

@@ -17,7 +17,7 @@ export function formatCount(count: number, singular: string, plural?: string): s
   return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
 
-export function convertDistance(distanceM: number, unit: DistanceUnit): number {
+function convertDistance(distanceM: number, unit: DistanceUnit): number {
   return distanceM / METERS_PER_UNIT[unit];
 }
 

@@ -12,6 +12,7 @@ import { formatDistance } from '../../format/numbers';
 const WIDTH = 320;
 const HEIGHT = 112;
 const SAMPLE_DISTANCE_M = 42_000;
+const LABEL_BOX = { left: -MARKER_BOX_SIZE / 2, width: MARKER_BOX_SIZE };
 const LAKE_PATH = 'M150 0c4 14 20 24 42 22s30 6 52 0 22-14 24-22z';
 const RELIEF_PATH =
   'M0 0h96C84 22 52 14 34 28S10 30 0 38zM168 112c14-26 44-34 70-26s50 10 82-4v30z';
@@ -78,7 +79,7 @@ export function DisplayPreview({ settings }: { settings: DeviceSettings }) {
         >
           <PlaceMarker
             appearance={{ color: DEFAULT_TOUR_COLOR, symbol }}
-            label={showLabels ? label : null}
+            label={showLabels ? { text: label, ...LABEL_BOX } : undefined}
           />
         </View>
       ))}
