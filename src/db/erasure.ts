@@ -3,7 +3,7 @@ import type { Connection, Transaction } from './database';
 import { getRouteTopic, LOGBOOK_TOPIC, OUTBOX_TOPIC } from './topics';
 
 /** Device-only tables that hold the user's text or data derived from it, and that no restore needs. */
-const DRAFT_AND_CACHE_TABLES = ['diary_drafts', 'place_countries'];
+const DRAFT_AND_CACHE_TABLES = ['diary_drafts', 'place_countries', 'photo_lookups'];
 
 async function selectIds(
   connection: Connection,
