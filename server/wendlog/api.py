@@ -77,7 +77,7 @@ def create_json_response(body: ApiModel) -> Response:
 def _parse_json(content: bytes) -> object:
     try:
         # Faster than json, and makes no decoded copy of content, which takes up to 32 MB.
-        return from_json(content)
+        return from_json(content, cache_strings="keys")
     except ValueError:
         # Only json accepts a lone surrogate, which lets validation name the field that holds it.
         return json.loads(content)
