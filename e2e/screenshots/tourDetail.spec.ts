@@ -8,6 +8,8 @@ const demo = buildDemoLogbook();
 const lagoon = demo.places.find(({ name }) => name === 'Jökulsárlón')!;
 const LONG_NAME = 'Llanfairpwllgwyngyll and the long way round by the coast, '.repeat(2).trim();
 
+test.use({ expectedConsoleMessage: /status of 503/ });
+
 function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -112,6 +114,11 @@ test('new place', async ({ page }) => {
   await search.fill('xyzzy');
   await expect(page.getByText('No address found')).toBeVisible();
   await captureScreen(page, 'place-search-no-results');
+
+  await page.route('**/geo/search*', (route) => route.fulfill({ status: 503 }));
+  await search.fill('venice');
+  await expect(page.getByText('Address search is unavailable')).toBeVisible();
+  await captureScreen(page, 'place-search-unavailable');
 
   await runControl(page, 'goOffline');
   await search.fill('munich');

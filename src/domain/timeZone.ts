@@ -19,18 +19,27 @@ function getNauticalTimeZone(lon: number): string {
   return `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`;
 }
 
+// The check calls Intl, which is slow on Hermes, so each name is checked once.
+const supportByTimeZone = new Map<string, boolean>();
+
+/** A phone's zone database can be older than the lookup table, and lack a recently added name. */
+function isSupported(timeZone: string): boolean {
+  const isKnown = supportByTimeZone.get(timeZone) ?? !Number.isNaN(getTimezoneOffset(timeZone));
+  supportByTimeZone.set(timeZone, isKnown);
+  return isKnown;
+}
+
 /** Returns the IANA time zone at a position, without a network. */
 export function getTimeZone({ lat, lon }: LatLon): string {
   // The table of boundaries is 74 kB, so it is evaluated on first use instead of at launch.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const lookUp: typeof lookUpTimeZone = require('@photostructure/tz-lookup');
   const timeZone = lookUp(lat, lon);
-  // A phone's zone database can be older than the table, and lack a recently added name.
-  return Number.isNaN(getTimezoneOffset(timeZone)) ? getNauticalTimeZone(lon) : timeZone;
+  return isSupported(timeZone) ? timeZone : getNauticalTimeZone(lon);
 }
 
 /** Returns the offset from UTC that `timeZone` has at `instant`, such as `+05:30`. */
-export function getUtcOffset(instant: Instant, timeZone: string): string {
+function getUtcOffset(instant: Instant, timeZone: string): string {
   return formatInTimeZone(instant, timeZone, 'xxx');
 }
 

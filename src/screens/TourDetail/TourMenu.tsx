@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { ActionSheet, OptionSheet, type SheetAction } from '../../components/OptionSheet';
-import { MAP_STYLE_LABELS, MAP_STYLES } from '../../config/settings';
+import { MapStyleSheet } from '../../components/map/MapStyleSheet';
+import { ActionSheet, type SheetAction } from '../../components/OptionSheet';
+import { MAP_STYLE_LABELS } from '../../config/settings';
 import type { Tour } from '../../domain/records';
 import { formatDateRange } from '../../format/dates';
 import { useDeleteTour } from '../../hooks/useDeleteTour';
-import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
+import { useSettingsStore } from '../../stores/settingsStore';
 import { ShareTourSheet } from '../Share/ShareTourSheet';
 
 export function TourMenu({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }) {
@@ -62,14 +63,7 @@ export function TourMenu({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }) 
         subtitle={formatDateRange(tour.startDate, tour.endDate)}
         actions={actions}
       />
-      <OptionSheet
-        isOpen={openSheet === 'mapStyle'}
-        onClose={closeSheet}
-        title="Map style"
-        options={MAP_STYLES.map((value) => ({ value, label: MAP_STYLE_LABELS[value] }))}
-        value={mapStyle}
-        onChange={(value) => updateSettings({ mapStyle: value })}
-      />
+      <MapStyleSheet isOpen={openSheet === 'mapStyle'} onClose={closeSheet} />
       <ShareTourSheet
         tourId={tourId}
         mode={openSheet === 'qr' || openSheet === 'file' ? openSheet : null}

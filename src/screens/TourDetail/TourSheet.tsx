@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -37,6 +37,11 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
   }));
   const isExpanded = index === SHEET_INDEX.expanded;
 
+  // Changing the `index` prop makes BottomSheet write a shared value while it renders.
+  const [initialIndex] = useState(index);
+  const sheetRef = useRef<BottomSheet>(null);
+  useEffect(() => sheetRef.current?.snapToIndex(index), [index]);
+
   const handle = (
     <View style={styles.header} onLayout={layout.onHeaderLayout}>
       <Pressable
@@ -55,7 +60,8 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
   return (
     <HeaderContext value={handle}>
       <BottomSheet
-        index={index}
+        ref={sheetRef}
+        index={initialIndex}
         snapPoints={heights}
         animatedPosition={sheetTop}
         animationConfigs={motion.sheetSpring}

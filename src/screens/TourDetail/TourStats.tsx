@@ -100,8 +100,8 @@ function KindCounts({ tour, legs }: TourStatsProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  kindLabel: { flex: 2 },
-  track: { flex: 4, borderRadius: radii.pill, backgroundColor: colors.raised },
+  kindLabel: { flex: 5 },
+  track: { flex: 6, borderRadius: radii.pill, backgroundColor: colors.raised },
   bar: { height: 8, borderRadius: radii.pill },
   count: { minWidth: 28 },
 });
