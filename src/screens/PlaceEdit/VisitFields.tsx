@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
 import { DateField } from '../../components/DateField';
@@ -9,6 +8,7 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../config/theme';
 import type { CalendarDate } from '../../domain/records';
 import type { LocalDateTime } from '../../domain/timeZone';
+import { getToday } from '../../domain/today';
 import { formatTimeZone } from '../../format/places';
 import type { PlaceFormValues } from './placeForm';
 
@@ -31,7 +31,7 @@ interface VisitFieldsProps {
 export function VisitFields(props: VisitFieldsProps) {
   const { values, timeZone, storedTimeZone, onChange } = props;
   const { arrivedAt, leftAt } = values;
-  const defaultDate = props.defaultDate ?? format(new Date(), 'yyyy-MM-dd');
+  const defaultDate = props.defaultDate ?? getToday();
   const hasChangedZone = timeZone && storedTimeZone && timeZone !== storedTimeZone;
 
   return (
