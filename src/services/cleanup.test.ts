@@ -2,7 +2,8 @@ import { subDays } from 'date-fns';
 
 import { createTestDatabase } from '../../test/database';
 import { createFakeFiles } from '../../test/fakes/files';
-import { buildTourFixture, dumpTables, exportRecords, mergeRecords } from '../../test/transfer';
+import { dumpTables, exportRecords, mergeRecords } from '../../test/transfer';
+import { buildTourFixture } from '../../test/transferFixtures';
 import { listDeletedItems } from '../db/deletedRecords';
 import { updateSyncState } from '../db/syncState';
 import type { RecordSet } from '../domain/records';

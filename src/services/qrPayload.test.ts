@@ -1,7 +1,7 @@
 import { inflateSync } from 'node:zlib';
 
 import { buildLeg } from '../../test/factories';
-import { buildIncompressibleText, buildTourFixture } from '../../test/transfer';
+import { buildIncompressibleText, buildTourFixture } from '../../test/transferFixtures';
 import { createQrShare, decodeQrPayload } from './qrPayload';
 
 const { tour, start, records } = buildTourFixture();

@@ -14,9 +14,10 @@ function getOutgoingDirectory(): Directory {
 /** iOS copies a file opened from another app into Documents/Inbox, which it never empties. */
 function isInboxCopy(file: File): boolean {
   // The URI that iOS hands over may reach the same directory through /private.
-  return file.uri
-    .replace('///private/', '///')
-    .startsWith(new Directory(Paths.document, 'Inbox').uri);
+  const normalizeUri = (uri: string): string =>
+    uri.replace('///private/', '///').replace(/\/$/, '');
+  const inbox = new Directory(Paths.document, 'Inbox');
+  return normalizeUri(file.uri).startsWith(`${normalizeUri(inbox.uri)}/`);
 }
 
 function toIncomingFile(file: File, name: string, isCopy: boolean): IncomingFile {

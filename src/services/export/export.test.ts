@@ -10,13 +10,8 @@ import { createTestDatabase } from '../../../test/database';
 import { buildLeg } from '../../../test/factories';
 import { createFakeFiles } from '../../../test/fakes/files';
 import { defineLogbook } from '../../../test/logbookArbitrary';
-import {
-  buildTourFixture,
-  exportRecords,
-  exportText,
-  mergeRecords,
-  parseText,
-} from '../../../test/transfer';
+import { exportRecords, exportText, mergeRecords, parseText } from '../../../test/transfer';
+import { buildTourFixture } from '../../../test/transferFixtures';
 import { deleteRecord } from '../edits';
 import { exportLogbook } from './exportLogbook';
 import { exportTour } from './exportTour';

@@ -2,14 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createSqlJsDriver, createTestDatabase } from '../../../test/database';
 import { buildPlace } from '../../../test/factories';
-import {
-  buildExportFile,
-  buildTourFixture,
-  dumpTables,
-  exportRecords,
-  importCopies,
-  mergeRecords,
-} from '../../../test/transfer';
+import { dumpTables, exportRecords, importCopies, mergeRecords } from '../../../test/transfer';
+import { buildExportFile, buildTourFixture } from '../../../test/transferFixtures';
 import { openDatabase } from '../../db/database';
 import { getRecords } from '../../db/recordReader';
 import { getTourSummary, listTourSummaries } from '../../db/tourSummaries';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildExportFile, buildTourFixture, parseBytes, parseText } from '../../../test/transfer';
+import { parseBytes, parseText } from '../../../test/transfer';
+import { buildExportFile, buildTourFixture } from '../../../test/transferFixtures';
 import { getFieldNames, MAX_FILE_BYTES } from '../../domain/exportFormat';
 import { COLLECTIONS } from '../../domain/records';
 

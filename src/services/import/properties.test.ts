@@ -4,8 +4,6 @@ import { createTestDatabase } from '../../../test/database';
 import { buildWaypoint } from '../../../test/factories';
 import { defineLogbook } from '../../../test/logbookArbitrary';
 import {
-  buildExportFile,
-  buildTourFixture,
   dumpTables,
   exportRecords,
   exportText,
@@ -14,6 +12,7 @@ import {
   parseBytes,
   parseText,
 } from '../../../test/transfer';
+import { buildExportFile, buildTourFixture } from '../../../test/transferFixtures';
 import { getFieldNames } from '../../domain/exportFormat';
 import { COLLECTIONS, type ExportFile, type LogRecord, type RecordSet } from '../../domain/records';
 import { findFieldErrors, RECORD_SCHEMAS } from '../../domain/schemas';

@@ -1,0 +1,67 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestDatabase } from '../../../test/database';
+import { createFakeFiles } from '../../../test/fakes/files';
+import { renderApp } from '../../../test/renderApp';
+import { buildTourFixture } from '../../../test/transferFixtures';
+import { updateSyncState } from '../../db/syncState';
+import { listTourSummaries } from '../../db/tourSummaries';
+
+const { records } = buildTourFixture();
+
+async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openDeleteDialog(userId: string | null = null) {
+  const database = await createTestDatabase(records);
+  await updateSyncState(database, { userId });
+  const app = await renderApp({ route: 'Settings', database });
+  await press('Delete all data');
+  return { ...app, field: await screen.findByLabelText('Type DELETE to confirm') };
+}
+
+test('a failed export says so', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const files = createFakeFiles();
+  files.createFile = () => {
+    throw new Error('No space left on device');
+  };
+  await renderApp({ route: 'Settings', records, device: { files } });
+
+  await press(/Export all data/);
+
+  expect(await screen.findByText(/Couldn’t create the file/)).toBeOnTheScreen();
+});
+
+test('Delete all stays disabled for any other word', async () => {
+  const { field } = await openDeleteDialog();
+
+  fireEvent.changeText(field, 'delete');
+
+  expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
+});
+
+test('typing DELETE allows Delete all', async () => {
+  const { database, field } = await openDeleteDialog();
+
+  fireEvent.changeText(field, 'DELETE');
+  await press('Delete everything');
+
+  await screen.findByText('All data deleted');
+  expect(await listTourSummaries(database)).toEqual([]);
+});
+
+test('the dialog offers an export first', async () => {
+  const { device } = await openDeleteDialog();
+
+  await press('Export first');
+
+  await waitFor(() => expect(device.files.sharedFiles).toHaveLength(1));
+});
+
+test('on a synced device the dialog names the other devices and the server', async () => {
+  await openDeleteDialog('user-1');
+
+  expect(screen.getByText(/other devices.*server keeps them for 90 days/)).toBeOnTheScreen();
+});
