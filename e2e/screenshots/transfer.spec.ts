@@ -87,7 +87,7 @@ test('the preview', async ({ page }) => {
   await captureScreen(page, 'import-preview');
 
   await page.getByRole('radio', { name: 'Import as new' }).click();
-  await page.getByText('already in your logbook').scrollIntoViewIfNeeded();
+  await expect(page.getByText('already in your logbook')).toBeVisible();
   await captureScreen(page, 'import-preview-duplicates');
 });
 

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import { colors, spacing } from '../config/theme';
+import { splitIntoBatches } from '../domain/batches';
 import type { RecordCounts } from '../domain/exportFormat';
 import { formatNumber, pluralizeNoun } from '../format/numbers';
 import { Card } from './Card';
@@ -9,6 +10,9 @@ import { IconTile } from './IconTile';
 import { Row } from './Row';
 import { StatRow } from './StatRow';
 import { Text } from './Text';
+
+/** A figure's character with its share of the margins, in points. */
+const WINDOW_WIDTH_PER_CHARACTER = 20;
 
 interface FileCardProps {
   icon: IconName;
@@ -24,6 +28,14 @@ export function FileCard({ icon, title, subtitle, counts, variant }: FileCardPro
     value: formatNumber(count),
     label: pluralizeNoun(count, singular, plural),
   });
+  const stats = [
+    toStat(counts.tours, 'tour'),
+    toStat(counts.places, 'place'),
+    toStat(counts.waypoints, 'waypoint'),
+    toStat(counts.diary, 'entry', 'entries'),
+  ];
+  const characterCount = stats.reduce((sum, { value }) => sum + value.length, 0);
+  const fitsOneRow = characterCount * WINDOW_WIDTH_PER_CHARACTER <= useWindowDimensions().width;
   return (
     <Card variant={variant} style={styles.card}>
       <Row>
@@ -35,15 +47,9 @@ export function FileCard({ icon, title, subtitle, counts, variant }: FileCardPro
           <Text variant="metadata">{subtitle}</Text>
         </View>
       </Row>
-      <StatRow
-        style={styles.stats}
-        stats={[
-          toStat(counts.tours, 'tour'),
-          toStat(counts.places, 'place'),
-          toStat(counts.waypoints, 'waypoint'),
-          toStat(counts.diary, 'entry', 'entries'),
-        ]}
-      />
+      {splitIntoBatches(stats, fitsOneRow ? 4 : 2).map((rowStats, index) => (
+        <StatRow key={index} style={styles.stats} stats={rowStats} />
+      ))}
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { deflate, inflate } from 'pako';
 import { countRecords, MAX_FILE_BYTES, sumCounts } from '../domain/exportFormat';
 import { FORMAT_VERSION, type ExportFile, type RecordSet } from '../domain/records';
 
-export const MAX_PAYLOAD_LENGTH = 2800;
+const MAX_PAYLOAD_LENGTH = 2800;
 
 // A record's own id and the repeat of its field names take over 4 base64 characters, so a longer
 // tour cannot fit, and megabytes need not be compressed to find that out.
@@ -14,13 +14,13 @@ const MAX_RECORD_COUNT = MAX_PAYLOAD_LENGTH / 4;
 // Deflate expands by 1,032 times at most, so a text of this length cannot exceed the file limit.
 const MAX_DECODED_PAYLOAD_LENGTH = MAX_FILE_BYTES / 1032;
 
-export interface QrShare {
+export interface QrContent {
   payload: string;
   /** What the payload holds, which lacks the hidden waypoints if they did not fit. */
   records: RecordSet;
 }
 
-function encodeIfFitting(records: RecordSet): QrShare | null {
+function encodeIfFitting(records: RecordSet): QrContent | null {
   if (sumCounts(countRecords(records)) > MAX_RECORD_COUNT) return null;
   const exportedAt = new Date().toISOString();
   const file: ExportFile = { formatVersion: FORMAT_VERSION, exportedAt, ...records };
@@ -29,7 +29,7 @@ function encodeIfFitting(records: RecordSet): QrShare | null {
 }
 
 /** Returns null if the tour is too large even without its hidden waypoints. */
-export function createQrShare(records: RecordSet): QrShare | null {
+export function createQrShare(records: RecordSet): QrContent | null {
   const waypoints = records.waypoints.filter((waypoint) => !waypoint.hidden);
   return encodeIfFitting(records) ?? encodeIfFitting({ ...records, waypoints });
 }

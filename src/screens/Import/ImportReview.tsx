@@ -12,6 +12,7 @@ import { formatInstantDate } from '../../format/dates';
 import { formatCount } from '../../format/numbers';
 import type { ImportSource } from '../../services/import/importSource';
 import { describeMerge } from './describeMerge';
+import { ImportWarnings } from './ImportWarnings';
 import { ModeChoice, type ImportChoice } from './ModeChoice';
 import { PreviewTourRow } from './PreviewTourRow';
 import { useImportAction } from './useImportAction';
@@ -63,11 +64,14 @@ export function ImportReview({ source, preview, onChooseAgain }: ImportReviewPro
   const footer = action.isRunning ? (
     <Progress label="Importing…" fraction={action.fraction} onCancel={action.cancel} />
   ) : (
-    <Button
-      label={hasEffect ? `Import ${tourCount}` : 'Already up to date'}
-      isDisabled={!hasEffect}
-      onPress={() => void action.start(choice)}
-    />
+    <>
+      <ImportWarnings preview={preview} mode={choice.mode} />
+      <Button
+        label={hasEffect ? `Import ${tourCount}` : 'Already up to date'}
+        isDisabled={!hasEffect}
+        onPress={() => void action.start(choice)}
+      />
+    </>
   );
 
   return (

@@ -26,7 +26,7 @@ function Introduction() {
         Bring tours in
       </Text>
       <Text color={colors.textSecondary} align="center" style={styles.message}>
-        From a friend, another phone or a backup. You’ll see what’s inside before anything changes.
+        From a friend, another phone or a backup. You’ll see a preview first.
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import { describeMerge } from './describeMerge';
+import { describeMerge, describeMergeTotals } from './describeMerge';
 
 const none = { tours: 0, places: 0, waypoints: 0, diary: 0 };
 const noChanges = { added: none, replaced: none, unchanged: none, restored: none, deleted: none };
@@ -23,4 +23,13 @@ test('a deletion is named', () => {
 
 test('records that stay deleted are no change', () => {
   expect(describeMerge({ ...noChanges, restored: { ...none, tours: 1 } }, false)).toBeNull();
+});
+
+test.each([
+  [true, 'Records: 0 added · 3 restored · 0 replaced · 0 unchanged'],
+  [false, 'Records: 0 added · 0 replaced · 3 unchanged'],
+])('the totals follow the switch when it is %s', (restoresDeleted, expected) => {
+  const counts = { ...noChanges, restored: { ...none, tours: 1, places: 2 } };
+
+  expect(describeMergeTotals(counts, restoresDeleted)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { sumCounts, type RecordCounts } from '../../domain/exportFormat';
+import { formatNumber } from '../../format/numbers';
 import { formatRecordCounts, joinPhrases } from '../../format/recordCounts';
 import type { MergeCounts } from '../../services/import/importPreview';
 
@@ -19,4 +20,17 @@ export function describeMerge(counts: MergeCounts, restoresDeleted: boolean): st
   if (clauses.length === 0) return null;
   const sentence = joinPhrases(clauses).replace(/^./, (letter) => letter.toUpperCase());
   return `${sentence}. The newer edit wins.`;
+}
+
+/** "Records: 502 added · 1 replaced · 758 unchanged". */
+export function describeMergeTotals(counts: MergeCounts, restoresDeleted: boolean): string {
+  const restoredCount = restoresDeleted ? sumCounts(counts.restored) : 0;
+  const unchangedCount = sumCounts(counts.unchanged) + sumCounts(counts.restored) - restoredCount;
+  const totals = [
+    `${formatNumber(sumCounts(counts.added))} added`,
+    ...(restoredCount > 0 ? [`${formatNumber(restoredCount)} restored`] : []),
+    `${formatNumber(sumCounts(counts.replaced))} replaced`,
+    `${formatNumber(unchangedCount)} unchanged`,
+  ];
+  return `Records: ${totals.join(' · ')}`;
 }

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../test/database';
 import { createFakeFiles } from '../../../test/fakes/files';
+import { pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { buildTourFixture } from '../../../test/transferFixtures';
 import { updateSyncState } from '../../db/syncState';
@@ -9,15 +10,11 @@ import { listTourSummaries } from '../../db/tourSummaries';
 
 const { records } = buildTourFixture();
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openDeleteDialog(userId: string | null = null) {
   const database = await createTestDatabase(records);
   await updateSyncState(database, { userId });
   const app = await renderApp({ route: 'Settings', database });
-  await press('Delete all data');
+  await pressControl('Delete all data');
   return { ...app, field: await screen.findByLabelText('Type DELETE to confirm') };
 }
 
@@ -29,7 +26,7 @@ test('a failed export says so', async () => {
   };
   await renderApp({ route: 'Settings', records, device: { files } });
 
-  await press(/Export all data/);
+  await pressControl(/Export all data/);
 
   expect(await screen.findByText(/Couldn’t create the file/)).toBeOnTheScreen();
 });
@@ -46,7 +43,7 @@ test('typing DELETE allows Delete all', async () => {
   const { database, field } = await openDeleteDialog();
 
   fireEvent.changeText(field, 'DELETE');
-  await press('Delete everything');
+  await pressControl('Delete everything');
 
   await screen.findByText('All data deleted');
   expect(await listTourSummaries(database)).toEqual([]);
@@ -55,7 +52,7 @@ test('typing DELETE allows Delete all', async () => {
 test('the dialog offers an export first', async () => {
   const { device } = await openDeleteDialog();
 
-  await press('Export first');
+  await pressControl('Export first');
 
   await waitFor(() => expect(device.files.sharedFiles).toHaveLength(1));
 });

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -7,36 +6,41 @@ import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../config/theme';
 import { countRecords } from '../../domain/exportFormat';
 import type { RecordSet } from '../../domain/records';
-import { formatRecordCounts } from '../../format/recordCounts';
-import { createQrShare } from '../../services/qrPayload';
+import { formatRecordCounts, joinPhrases } from '../../format/recordCounts';
+import type { QrContent } from '../../services/qrPayload';
 
 const MAX_CARD_SIZE = 400;
 
 /** Four modules of the smallest code that a tour gives, as a share of the card's side. */
 const QUIET_ZONE_SHARE = 0.065;
 
-function describeContent(records: RecordSet): string {
-  const phrases = formatRecordCounts({ ...countRecords(records), tours: 0 });
-  return phrases.join(' · ') || 'No places yet';
+function listContent(records: RecordSet): string[] {
+  return formatRecordCounts({ ...countRecords(records), tours: 0 });
 }
 
 function hasText({ tours, places, diary }: RecordSet): boolean {
   return diary.length > 0 || [...tours, ...places].some((record) => record.notes !== '');
 }
 
-export function QrShare({ records }: { records: RecordSet }) {
-  const share = useMemo(() => createQrShare(records), [records]);
+interface QrShareProps {
+  records: RecordSet;
+  /** Null if `records` do not fit in a code. */
+  share: QrContent | null;
+}
+
+export function QrShare({ records, share }: QrShareProps) {
   const cardSize = Math.min(useWindowDimensions().width - 2 * spacing.gutter, MAX_CARD_SIZE);
 
   if (!share) {
     const hint = hasText(records) ? ' Without diary and notes, it may fit in a code.' : '';
+    const content = joinPhrases(listContent(records)) || 'the whole tour';
     return (
       <EmptyState
         isCompact
         icon="qrcode-remove"
         iconColor={colors.warning}
         title="Too large for QR — share as file"
-        message={`A file holds it all: ${describeContent(records)}.${hint}`}
+        message={`The file holds ${content}.${hint}`}
       />
     );
   }
@@ -60,7 +64,7 @@ export function QrShare({ records }: { records: RecordSet }) {
       </View>
       <View style={styles.texts}>
         <Text variant="label" align="center">
-          {describeContent(share.records)}
+          {listContent(share.records).join(' · ') || 'No places yet'}
         </Text>
         {share.records.waypoints.length < records.waypoints.length && (
           <Text variant="metadata" align="center">

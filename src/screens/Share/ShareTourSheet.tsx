@@ -13,16 +13,15 @@ import { useDevice } from '../../hooks/useDevice';
 import { useExportTask } from '../../hooks/useExportTask';
 import { exportTour } from '../../services/export/exportTour';
 import { readTourRecords, removeDiaryAndNotes } from '../../services/export/tourRecords';
+import { createQrShare } from '../../services/qrPayload';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { FileShare } from './FileShare';
 import { QrShare } from './QrShare';
 
 type ShareMode = 'qr' | 'file';
 
-const SUBTITLES: Record<ShareMode, string> = {
-  qr: 'On the other phone, open Import and scan.',
-  file: 'Whoever opens the file gets their own copy.',
-};
+const QR_SUBTITLE = 'On the other phone, open Import and scan.';
+const FILE_SUBTITLE = 'Whoever opens the file gets their own copy.';
 
 interface ShareTourSheetProps {
   tourId: string;
@@ -47,6 +46,11 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
     () => (data && !includesDiary ? removeDiaryAndNotes(data) : data),
     [data, includesDiary],
   );
+  const qrShare = useMemo(
+    () => (mode === 'qr' && records ? createQrShare(records) : null),
+    [mode, records],
+  );
+  const showsCode = mode === 'qr' && (isPending || qrShare !== null);
   const task = useExportTask(async (options) => records && exportTour(files, records, options));
 
   // A short export opens the share sheet before it has any progress to report.
@@ -55,7 +59,7 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       <Button
         label="Share as file"
         icon="export-variant"
-        variant={mode === 'qr' ? 'secondary' : 'primary'}
+        variant={showsCode ? 'secondary' : 'primary'}
         isDisabled={!records}
         isLoading={task.isRunning}
         onPress={task.start}
@@ -69,7 +73,7 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       isOpen
       onClose={onClose}
       title="Share this tour"
-      subtitle={SUBTITLES[mode]}
+      subtitle={showsCode ? QR_SUBTITLE : FILE_SUBTITLE}
       footer={
         <>
           {task.errorMessage && <Notice tone="danger" message={task.errorMessage} />}
@@ -81,7 +85,8 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       {!isPending && !records && (
         <ErrorState isCompact title="Couldn’t load this tour" onRetry={() => void refetch()} />
       )}
-      {records && (mode === 'qr' ? <QrShare records={records} /> : <FileShare records={records} />)}
+      {records && mode === 'qr' && <QrShare records={records} share={qrShare} />}
+      {records && mode === 'file' && <FileShare records={records} />}
       <SwitchRow
         icon="notebook-outline"
         title="Include diary and notes"

@@ -1,3 +1,4 @@
+import { runBulkTransaction } from '../../db/bulkTransaction';
 import type { Database, Transaction } from '../../db/database';
 import { storeLocalRecords } from '../../db/recordWriter';
 import { getRouteTopic } from '../../db/topics';
@@ -42,7 +43,7 @@ export function importAsNew(
   tours: readonly TourRecords[],
   options: TaskOptions & { createId: () => string },
 ): Promise<string[]> {
-  return database.runTransaction(async (transaction) => {
+  return runBulkTransaction(database, async (transaction) => {
     const checkpoint = createCheckpoint(sumCounts(countTourRecords(tours)), options);
     const tourIds: string[] = [];
     for (const records of joinTours(tours)) {
@@ -60,7 +61,7 @@ export function importByMerge(
   content: ImportContent,
   options: TaskOptions & { restoresDeleted: boolean },
 ): Promise<void> {
-  return database.runTransaction(async (transaction) => {
+  return runBulkTransaction(database, async (transaction) => {
     const checkpoint = createCheckpoint(sumCounts(countTourRecords(content.tours)), options);
     for (const records of listMergeSets(content)) {
       const steps = await planMerge(transaction, records, checkpoint);
