@@ -2,7 +2,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '../config/icons';
 import { colors, spacing } from '../config/theme';
-import { splitIntoBatches } from '../domain/batches';
 import type { RecordCounts } from '../domain/exportFormat';
 import { formatNumber, pluralizeNoun } from '../format/numbers';
 import { Card } from './Card';
@@ -47,9 +46,15 @@ export function FileCard({ icon, title, subtitle, counts, variant }: FileCardPro
           <Text variant="metadata">{subtitle}</Text>
         </View>
       </Row>
-      {splitIntoBatches(stats, fitsOneRow ? 4 : 2).map((rowStats, index) => (
-        <StatRow key={index} style={styles.stats} stats={rowStats} />
-      ))}
+      {fitsOneRow ? (
+        <StatRow style={styles.stats} stats={stats} />
+      ) : (
+        <Row isWrapping gap={0} style={styles.grid}>
+          {stats.map((stat) => (
+            <StatRow key={stat.label} style={styles.cell} stats={[stat]} />
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }
@@ -58,4 +63,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   texts: { flex: 1 },
   stats: { marginHorizontal: -spacing.md },
+  grid: { rowGap: spacing.sm },
+  cell: { width: '50%' },
 });

@@ -53,7 +53,7 @@ export function SourceChooser({ errorMessage, onScan, onPickFile, onPaste }: Sou
         <ListRow
           icon="qrcode-scan"
           title="Scan a QR code"
-          subtitle="A tour shown on another phone"
+          subtitle="Shown on another phone"
           onPress={onScan}
         />
       </Card>

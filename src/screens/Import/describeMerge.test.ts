@@ -26,8 +26,8 @@ test('records that stay deleted are no change', () => {
 });
 
 test.each([
-  [true, 'Records: 0 added · 3 restored · 0 replaced · 0 unchanged'],
-  [false, 'Records: 0 added · 0 replaced · 3 unchanged'],
+  [true, 'Records: 0 added, 3 restored, 0 replaced, 0 unchanged'],
+  [false, 'Records: 0 added, 0 replaced, 3 unchanged'],
 ])('the totals follow the switch when it is %s', (restoresDeleted, expected) => {
   const counts = { ...noChanges, restored: { ...none, tours: 1, places: 2 } };
 

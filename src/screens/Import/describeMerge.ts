@@ -22,7 +22,7 @@ export function describeMerge(counts: MergeCounts, restoresDeleted: boolean): st
   return `${sentence}. The newer edit wins.`;
 }
 
-/** "Records: 502 added · 1 replaced · 758 unchanged". */
+/** "Records: 502 added, 1 replaced, 758 unchanged". */
 export function describeMergeTotals(counts: MergeCounts, restoresDeleted: boolean): string {
   const restoredCount = restoresDeleted ? sumCounts(counts.restored) : 0;
   const unchangedCount = sumCounts(counts.unchanged) + sumCounts(counts.restored) - restoredCount;
@@ -32,5 +32,5 @@ export function describeMergeTotals(counts: MergeCounts, restoresDeleted: boolea
     `${formatNumber(sumCounts(counts.replaced))} replaced`,
     `${formatNumber(unchangedCount)} unchanged`,
   ];
-  return `Records: ${totals.join(' · ')}`;
+  return `Records: ${totals.join(', ')}`;
 }
