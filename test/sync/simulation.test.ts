@@ -1,4 +1,3 @@
-// A longer run: SYNC_HISTORY_COUNT=1000 npx jest test/sync/simulation
 import { createRandom, generateId, pickInteger, pickItem } from '../../bench/logbook/random';
 import { listTourSummaries } from '../../src/db/tourSummaries';
 import { COLLECTIONS } from '../../src/domain/records';
@@ -8,7 +7,8 @@ import { createFakeSyncServer } from '../fakes/syncServer';
 import { createDevice, KillError, syncInOrder } from './device';
 import { applyRandomEdit, listWords } from './randomEdits';
 
-const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 36);
+// sql.js keeps every database in memory, which limits one run to about 400 histories.
+const [FIRST_SEED, LAST_SEED] = (process.env.SYNC_SEEDS ?? '1-36').split('-').map(Number);
 const STEP_COUNT = 90;
 const CLOCK_OFFSETS_MS = [0, -3 * 3_600_000, 2 * 86_400_000];
 
@@ -52,6 +52,9 @@ function injectFault(simulation, device) {
     devices.filter((candidate) => candidate !== device),
   );
   let remainingStatementCount = pickInteger(random, 1, 120);
+  const editRepeatedly = async () => {
+    for (let index = 0; index < 4; index++) await applyRandomEdit(device, random, ledger);
+  };
   const editAndSyncElsewhere = () =>
     runOnDevice(simulation, otherDevice, async () => {
       await applyRandomEdit(otherDevice, random, ledger);
@@ -62,13 +65,14 @@ function injectFault(simulation, device) {
   pickItem(random, [
     () => server.refuseNext(method, pickItem(random, [null, 503])),
     () => server.dropNextResponse(method),
-    () => server.delayNextResponse(method, () => applyRandomEdit(device, random, ledger)),
+    () => server.delayNextResponse(method, editRepeatedly),
     () => server.interceptNext('push', (respond) => editAndSyncElsewhere().then(respond)),
     () => device.killWhen(() => --remainingStatementCount === 0),
   ])();
 }
 
 async function syncWithFault(simulation, device) {
+  await applyRandomEdit(device, simulation.random, simulation.ledger);
   injectFault(simulation, device);
   await device.sync().catch((error) => {
     if (!(error instanceof SyncApiError || error instanceof KillError)) throw error;
@@ -128,7 +132,7 @@ function sortById(records) {
   return records.sort((left, right) => (left.id < right.id ? -1 : 1));
 }
 
-const seeds = Array.from({ length: HISTORY_COUNT }, (_, index) => index + 1);
+const seeds = Array.from({ length: LAST_SEED - FIRST_SEED + 1 }, (_, index) => FIRST_SEED + index);
 
 test.each(seeds)('history %i converges and loses no text', async (seed) => {
   const simulation = await createSimulation(seed);
