@@ -18,6 +18,17 @@ export async function addRemoteDeletion(
   transaction.markChanged(REMOTE_DELETIONS_TOPIC);
 }
 
+/** Forgets the deletions of records that are live again, which a later delete would bring back. */
+export async function pruneRemoteDeletions(transaction: Transaction): Promise<void> {
+  const prunedRows = await transaction.getAll(
+    `DELETE FROM remote_deletions
+     WHERE NOT EXISTS (SELECT 1 FROM tours WHERE id = record_id AND deleted)
+       AND NOT EXISTS (SELECT 1 FROM places WHERE id = record_id AND deleted)
+     RETURNING record_id`,
+  );
+  if (prunedRows.length > 0) transaction.markChanged(REMOTE_DELETIONS_TOPIC);
+}
+
 /** Returns the deletions that still stand, tours first. */
 export function listRemoteDeletions(connection: Connection): Promise<RemoteDeletion[]> {
   const queries = ['tours', 'places'].map(

@@ -28,7 +28,7 @@ export function AccountSwitchStep(props: AccountSwitchStepProps) {
     ? 'The deleted account has no copy, so they will be lost.'
     : unsentCount > 0
       ? unsentWarning
-      : 'They stay in the other account.';
+      : 'They stay in the other account, unless you deleted it.';
 
   async function handleContinue() {
     if (choice === 'add') return onChoose(choice);

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
-import { colors, sizes } from '../../config/theme';
+import { colors, sizes, spacing } from '../../config/theme';
 import type { NewSession } from '../../stores/sessionStore';
 import { CodeField } from './CodeField';
 import { RESEND_DELAY_MS } from './signInRules';
@@ -22,7 +22,7 @@ export function CodeStep({ email, onVerified, onChangeAddress }: CodeStepProps) 
   const entry = useCodeEntry(email, onVerified);
   return (
     <>
-      <StepHeading title="Check your e-mail">
+      <StepHeading title="Check your inbox">
         We sent a six-digit code to <EmailText email={email} />. It works for 10&nbsp;minutes.
       </StepHeading>
       <CodeField code={entry.code} error={entry.error} onChange={entry.changeCode} />
@@ -61,6 +61,11 @@ function ResendLink({ sentTime, onPress }: { sentTime: number; onPress: () => vo
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'space-between', alignContent: 'center', minHeight: sizes.touchTarget },
+  links: {
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    rowGap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
   countdown: { fontVariant: ['tabular-nums'] },
 });

@@ -12,7 +12,7 @@ import { hasStatus } from '../../services/sync/syncApi';
 import { useSessionStore } from '../../stores/sessionStore';
 import { emailFormSchema, explainRequestError, INVALID_EMAIL_MESSAGE } from './signInRules';
 
-const TAGLINE = 'Every tour, every place, every detour.\nKept on your phone.';
+const TAGLINE = 'Every tour, every place, every detour. Kept\u00A0on your phone.';
 const EXPIRED_MESSAGE = 'Sign in again to keep syncing.\nYour logbook is safe on this phone.';
 
 interface EmailStepProps {

@@ -22,7 +22,7 @@ export function AccountActions({ token }: { token: string }) {
     <>
       <SectionHeading title="Account" />
       <Card variant="list">
-        <ListRow icon="account-outline" title={email ?? ''} subtitle="Signed in" />
+        <ListRow icon="account-outline" title="Signed in" subtitle={email ?? undefined} />
         <SignOutRow token={token} />
         <DeleteAccountRow token={token} />
       </Card>

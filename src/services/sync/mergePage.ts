@@ -2,7 +2,7 @@ import type { Transaction } from '../../db/database';
 import { dequeueRecords, getAncestries, listEditedOwnerIds, rebaseRecords } from '../../db/outbox';
 import { getRecords } from '../../db/recordReader';
 import { storeLocalRecords, storeRemoteRecords } from '../../db/recordWriter';
-import { addRemoteDeletion } from '../../db/remoteDeletions';
+import { addRemoteDeletion, pruneRemoteDeletions } from '../../db/remoteDeletions';
 import { createId } from '../../device/createId';
 import { COLLECTIONS } from '../../domain/records';
 import type { Collection, DiaryEntry, LogRecord, RecordSet } from '../../domain/records';
@@ -95,5 +95,6 @@ export async function mergePage(
     if (copies.length > 0) await storeLocalRecords(transaction, { diary: copies });
     copyCount += copies.length;
   }
+  await pruneRemoteDeletions(transaction);
   return copyCount;
 }

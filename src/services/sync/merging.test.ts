@@ -182,6 +182,16 @@ describe('a tour or place with pending edits that was deleted elsewhere', () => 
     expect(await listRemoteDeletions(second.database)).toMatchObject([{ id: tour.id }]);
   });
 
+  test('is forgotten once another device has restored it', async () => {
+    const { first, second } = await editOnBoth('tours', tour, deletion, { name: 'New' });
+    await first.edit({ tours: [{ id: tour.id, deleted: false }] });
+    await syncInOrder(first, second);
+
+    await second.edit({ tours: [{ id: tour.id, deleted: true }] });
+
+    expect(await listRemoteDeletions(second.database)).toEqual([]);
+  });
+
   test('is not listed when both devices deleted it', async () => {
     const { second } = await editOnBoth('tours', tour, deletion, deletion);
     expect(await listRemoteDeletions(second.database)).toEqual([]);
