@@ -1,5 +1,5 @@
 // Writes src/config/signInMap.json from Natural Earth's outlines (public domain, through
-// world-atlas). Usage: npx tsx scripts/generateSignInMap.ts
+// world-atlas). Usage: npm run generate:sign-in-map
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { geoMercator, geoPath, type GeoPermissibleObjects } from 'd3-geo';
