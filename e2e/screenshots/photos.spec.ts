@@ -30,9 +30,12 @@ test('photos: no matches', async ({ page }) => {
   await openApp(page, { logbook: 'demo', records: { tours: [tour], places: [place] } });
   await runControl(page, 'grantPhotos');
   await navigateTo(page, 'PlaceDetail', { placeId: place.id });
-  await captureAtText(page, 'When were you here?', 'photos-no-date');
+  await captureAtText(page, 'Photos need a date', 'photos-no-date');
   await openDemoPlace(page, 'Höfn');
   await captureAtText(page, 'No photos nearby', 'photos-none-nearby');
+  await page.getByRole('button', { name: 'Widen the search' }).click();
+  await captureScreen(page, 'photos-widen');
+  await page.getByRole('button', { name: 'Done' }).click();
   await runControl(page, 'updateSettings', { photoWindowH: 1 });
   await openDemoPlace(page, 'Egilsstaðir');
   await captureAtText(page, 'have no location', 'photos-no-location');

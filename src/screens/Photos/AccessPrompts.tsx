@@ -48,7 +48,7 @@ export function LimitedAccessNote() {
   return (
     <Row style={styles.note}>
       <Text variant="metadata" style={styles.noteText}>
-        Wendlog sees only the photos you chose.
+        From the photos you chose
       </Text>
       <TextLink label="Choose more" onPress={chooseMore} />
     </Row>

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Button } from '../../components/Button';
 import { colors } from '../../config/theme';
 import { formatShortDistance } from '../../format/shortDistance';
@@ -7,8 +5,12 @@ import { useSettingsStore } from '../../stores/settingsStore';
 import { formatWindow } from './photoText';
 import { PromptCard } from './PromptCard';
 
-export function NoPhotosCard({ lacksLocations }: { lacksLocations: boolean }) {
-  const navigation = useNavigation();
+interface NoPhotosCardProps {
+  lacksLocations: boolean;
+  onWiden: () => void;
+}
+
+export function NoPhotosCard({ lacksLocations, onWiden }: NoPhotosCardProps) {
   const { photoRadiusM, photoWindowH, unit } = useSettingsStore();
 
   if (lacksLocations) {
@@ -29,12 +31,7 @@ export function NoPhotosCard({ lacksLocations }: { lacksLocations: boolean }) {
       title="No photos nearby"
       message={`Wendlog looks within ${radius} and ${formatWindow(photoWindowH)} of your visit, and shows each photo at its nearest place.`}
     >
-      <Button
-        label="Widen the search"
-        variant="secondary"
-        isCompact
-        onPress={() => navigation.navigate('Settings')}
-      />
+      <Button label="Widen the search" variant="secondary" isCompact onPress={onWiden} />
     </PromptCard>
   );
 }

@@ -44,6 +44,7 @@ export function PhotoPager({ place, pages, availableMatches, initialIndex }: Pho
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<PhotoMatch>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState(0);
   const [zoomedAssetId, setZoomedAssetId] = useState<string | null>(null);
   const availableAssetIds = useMemo(
     () => new Set(availableMatches.map((match) => match.assetId)),
@@ -89,7 +90,10 @@ export function PhotoPager({ place, pages, availableMatches, initialIndex }: Pho
         data={pages}
         keyExtractor={(match) => match.assetId}
         renderItem={({ item, index }) => (
-          <View aria-hidden={index !== pageIndex} style={[styles.page, { width }]}>
+          <View
+            aria-hidden={index !== pageIndex}
+            style={[styles.page, { width, height: pageHeight }]}
+          >
             {renderPage(item, index)}
           </View>
         )}
@@ -98,6 +102,7 @@ export function PhotoPager({ place, pages, availableMatches, initialIndex }: Pho
         initialNumToRender={1}
         windowSize={3}
         onScroll={(event) => selectPage(Math.round(event.nativeEvent.contentOffset.x / width))}
+        onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
         scrollEventThrottle={32}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
@@ -124,7 +129,7 @@ export function PhotoPager({ place, pages, availableMatches, initialIndex }: Pho
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.black },
   list: { flex: 1 },
-  page: { flexGrow: 1, overflow: 'hidden' },
+  page: { overflow: 'hidden' },
   footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
   caption: { flex: 1 },
 });

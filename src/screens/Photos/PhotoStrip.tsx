@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { SectionHeading } from '../../components/SectionHeading';
+import { Sheet } from '../../components/Sheet';
 import { colors, spacing } from '../../config/theme';
 import type { Place, Tour } from '../../domain/records';
 import { formatNumber } from '../../format/numbers';
 import { AccessPrompt, LimitedAccessNote } from './AccessPrompts';
+import { MatchSettingsRows } from './MatchSettingsRows';
 import { NoPhotosCard } from './NoPhotosCard';
 import { PromptCard } from './PromptCard';
 import { ThumbnailList, ThumbnailSkeleton } from './ThumbnailList';
@@ -17,6 +20,8 @@ export function PhotoStrip({ place, tour }: { place: Place; tour: Tour }) {
   const navigation = useNavigation();
   const { access, search } = usePlacePhotos(place.id);
   const refreshPhotos = useRefreshPhotos();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = (): void => setIsSheetOpen(false);
   const matchCount = search.status === 'complete' ? search.matches.length : 0;
 
   function renderContent() {
@@ -29,7 +34,7 @@ export function PhotoStrip({ place, tour }: { place: Place; tour: Tour }) {
         return (
           <PromptCard
             icon="calendar-question"
-            title="When were you here?"
+            title="Photos need a date"
             message="Give this place or its tour a date to see the photos you took here."
           >
             <Button
@@ -59,8 +64,13 @@ export function PhotoStrip({ place, tour }: { place: Place; tour: Tour }) {
           </PromptCard>
         );
       case 'complete':
-        if (matchCount === 0) return <NoPhotosCard lacksLocations={search.lacksLocations} />;
-        return <ThumbnailList matches={search.matches} />;
+        if (matchCount > 0) return <ThumbnailList matches={search.matches} />;
+        return (
+          <NoPhotosCard
+            lacksLocations={search.lacksLocations}
+            onWiden={() => setIsSheetOpen(true)}
+          />
+        );
     }
   }
 
@@ -73,6 +83,17 @@ export function PhotoStrip({ place, tour }: { place: Place; tour: Tour }) {
       />
       {renderContent()}
       {access === 'limited' && search.status === 'complete' && <LimitedAccessNote />}
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+        title="Widen the search"
+        subtitle="Applies to all your places"
+        footer={<Button label="Done" onPress={closeSheet} />}
+      >
+        <View>
+          <MatchSettingsRows />
+        </View>
+      </Sheet>
     </View>
   );
 }

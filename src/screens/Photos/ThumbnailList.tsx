@@ -32,7 +32,7 @@ function Thumbnail({ match, label }: { match: PhotoMatch; label: string }) {
       </View>
       <Image
         source={{ uri: photoLibrary.getImageUri(assetId) }}
-        alt=""
+        accessibilityLabel=""
         // The default policy would write a copy of the photo to disk.
         cachePolicy="memory"
         transition={150}

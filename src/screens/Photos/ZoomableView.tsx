@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+/** A smaller zoom snaps back, because it would disable paging with no visible reason. */
+const MIN_ZOOMED_SCALE = 1.15;
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
 
@@ -48,7 +50,11 @@ export function ZoomableView(props: ZoomProps & { children: ReactNode }) {
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, focalY }) => setZoomTarget(focalX, focalY))
     .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
-    .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
+    .onEnd(() => {
+      const staysZoomed = scale.get() >= MIN_ZOOMED_SCALE;
+      if (!staysZoomed) scale.set(withTiming(1));
+      scheduleOnRN(onZoomChange, staysZoomed);
+    });
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .onChange(({ changeX, changeY }) => {

@@ -1,48 +1,13 @@
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Stepper } from '../../components/Stepper';
-import { formatShortDistance } from '../../format/shortDistance';
-import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
-import { formatWindow } from '../Photos/photoText';
-
-const RADII_M = [50, 100, 250, 500, 1000, 2000, 5000];
-const WINDOWS_H = [1, 2, 3, 6, 12, 24, 48];
+import { MatchSettingsRows } from '../Photos/MatchSettingsRows';
 
 export function PhotosSection() {
-  const { photoRadiusM, photoWindowH, unit } = useSettingsStore();
   return (
     <>
-      <SectionHeading title="Photos" detail="Shown at a place" />
+      <SectionHeading title="Photos" detail="Around each visit" />
       <Card variant="list">
-        <ListRow
-          icon="map-marker-radius-outline"
-          title="Radius"
-          subtitle="Around the place"
-          trailing={
-            <Stepper
-              label="Photo radius"
-              steps={RADII_M}
-              value={photoRadiusM}
-              formatValue={(value) => formatShortDistance(value, unit)}
-              onChange={(value) => updateSettings({ photoRadiusM: value })}
-            />
-          }
-        />
-        <ListRow
-          icon="clock-outline"
-          title="Time window"
-          subtitle="Around your visit"
-          trailing={
-            <Stepper
-              label="Photo time window"
-              steps={WINDOWS_H}
-              value={photoWindowH}
-              formatValue={formatWindow}
-              onChange={(value) => updateSettings({ photoWindowH: value })}
-            />
-          }
-        />
+        <MatchSettingsRows />
       </Card>
     </>
   );
