@@ -14,6 +14,7 @@ from tests.support.records import (
     create_record,
     create_records,
 )
+from wendlog.api import MAX_BODY_BYTES
 from wendlog.auth.models import users
 
 
@@ -139,6 +140,21 @@ def test_more_than_2000_records_give_413(device):
     )
 
     assert (response.status_code, response.json["code"]) == (413, "payload_too_large")
+
+
+@pytest.mark.parametrize(
+    ("byte_count", "expected_status"), [(MAX_BODY_BYTES, 422), (MAX_BODY_BYTES + 100, 413)]
+)
+def test_chunked_body_is_limited_to_8_mib(device, byte_count, expected_status):
+    response = device.client.post(
+        "/sync/push",
+        data=b"{}".rjust(byte_count),
+        headers=device.headers | {"Transfer-Encoding": "chunked"},
+        # gunicorn sets this key, having decoded the chunks.
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == expected_status
 
 
 def test_body_over_8_mib_gives_413(device):

@@ -8,6 +8,7 @@ from typing import TypeVar
 from flask import Response, request
 from pydantic import ValidationError
 from pydantic_core import from_json
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from wendlog.errors import ApiError, FieldError
 from wendlog.schemas import ApiModel
@@ -34,8 +35,11 @@ class Operation:
 
 
 def read_json_object() -> dict[str, object]:
+    content = request.get_data(cache=False)
+    if len(content) > MAX_BODY_BYTES:
+        raise RequestEntityTooLarge
     try:
-        body = _parse_json(request.get_data(cache=False))
+        body = _parse_json(content)
     except (ValueError, RecursionError) as error:
         raise ApiError(400, "invalid_json", "The request body is not valid JSON.") from error
     if not isinstance(body, dict):

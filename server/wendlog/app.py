@@ -48,7 +48,8 @@ def create_app(
     logging.getLogger("wendlog").setLevel(logging.INFO)
 
     app = Flask("wendlog", static_folder=None)
-    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    # Werkzeug silently truncates a chunked body at this length. The extra byte reveals the excess.
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES + 1
     app.extensions[EXTENSION_NAME] = services
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0
