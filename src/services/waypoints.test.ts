@@ -53,6 +53,15 @@ test('addWaypoint can be undone', async () => {
   expect(await fixture.describeRoute()).toEqual(['A', 2, 6, 'B']);
 });
 
+test('undoing addWaypoint restores the seq of the later waypoints', async () => {
+  const fixture = await createRouteWithAddedWaypoint([A, 2, 6, B], toPosition(4));
+  const { id, seq } = fixture.waypoints[1];
+
+  await applyPatches(fixture.database, fixture.undoPatches);
+
+  expect(await getLiveRecord(fixture.database, 'waypoints', id)).toMatchObject({ seq });
+});
+
 test('moveWaypoint keeps the position in the order', async () => {
   const { database, waypoints, describeRoute } = await createRouteFixture([A, 2, 6, B]);
 

@@ -32,12 +32,15 @@ export async function moveWaypointsToLeg(
   await patchRecords(transaction, { waypoints: patches });
 }
 
-/** Stores `points` as waypoints that follow the first `waypointCount` waypoints of `leg`. */
+/**
+ * Stores `points` as waypoints that follow the first `waypointCount` waypoints of `leg`. Returns the
+ * patches that undo it.
+ */
 export async function insertWaypoints(
   transaction: Transaction,
   { tourId, leg, waypointCount }: { tourId: string; leg: Leg; waypointCount: number },
   points: readonly PathPoint[],
-): Promise<void> {
+): Promise<RecordPatches> {
   const previous = leg.waypoints[waypointCount - 1];
   const afterPlaceId = previous ? previous.afterPlaceId : (leg.place?.id ?? null);
   const firstSeq = previous ? previous.seq + 1 : 0;
@@ -52,7 +55,8 @@ export async function insertWaypoints(
     .map(({ id }, index) => ({ id, seq: seqs[waypoints.length + index] }))
     .filter(({ seq }, index) => seq !== later[index]?.seq);
   await storeLocalRecords(transaction, { waypoints });
-  await patchRecords(transaction, { waypoints: patches });
+  const { waypoints: seqPatches = [] } = await patchRecords(transaction, { waypoints: patches });
+  return { waypoints: [...points.map(({ id }) => ({ id, deleted: true })), ...seqPatches] };
 }
 
 /** Adds a waypoint where it lengthens the route least. Returns the patches that undo it. */
@@ -65,11 +69,10 @@ export function addWaypoint(
     const legs = await getRoute(transaction, tourId);
     const { index, waypointCount } = findCheapestInsertion(legs, position);
     const leg = legs[index]!;
-    const earlierWaypoint = legs.slice(0, index).flatMap(({ waypoints }) => waypoints.slice(-1));
-    const previous = leg.waypoints[waypointCount - 1] ?? earlierWaypoint.at(-1);
+    const earlierLegEnds = legs.slice(0, index).flatMap(({ waypoints }) => waypoints.slice(-1));
+    const previous = leg.waypoints[waypointCount - 1] ?? earlierLegEnds.at(-1);
     const point = { id, ...position, recordedAt: previous?.recordedAt ?? UNKNOWN_INSTANT };
-    await insertWaypoints(transaction, { tourId, leg, waypointCount }, [point]);
-    return { waypoints: [{ id, deleted: true }] };
+    return insertWaypoints(transaction, { tourId, leg, waypointCount }, [point]);
   });
 }
 
