@@ -86,6 +86,24 @@ describe('addPlace', () => {
     expect(route).toEqual(['New', 0, 2, 4, 6, 4, 2, 0]);
   });
 
+  test('puts a start first on a short loop that ends closer to it', async () => {
+    const fields = { ...toPosition(0), kind: 'start' };
+
+    expect(await describeRouteAfterAdding([0.2, 0.6, 0], fields)).toEqual(['New', 0.2, 0.6, 0]);
+  });
+
+  test('puts an end last on a short loop that starts closer to it', async () => {
+    const fields = { ...toPosition(0), kind: 'end' };
+
+    expect(await describeRouteAfterAdding([0, 0.6, 0.2], fields)).toEqual([0, 0.6, 0.2, 'New']);
+  });
+
+  test('splits a line that began far before the start', async () => {
+    const fields = { ...toPosition(3), kind: 'start' };
+
+    expect(await describeRouteAfterAdding([0, 2, 4], fields)).toEqual([0, 2, 'New', 4]);
+  });
+
   test('puts an end last, although the line passes it earlier', async () => {
     const route = await describeRouteAfterAdding([A, 4, 6, B], { ...toPosition(5), kind: 'end' });
 

@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/coordinates';
 import { getAddedDistanceM, getDistanceM, getSegmentApproach } from '../geo/distance';
 import { UNKNOWN_INSTANT, type Place, type PlaceFields, type Waypoint } from '../records';
-import type { Leg } from './route';
+import { getRoutePoints, type Leg } from './route';
 
 const MAX_LINE_DISTANCE_M = 1000;
 /** Approaches that differ by less than this are equally close, given the accuracy of a fix. */
@@ -128,11 +128,17 @@ export function proposeInsertion(
   const lastPass = passes.at(-1);
   if (!firstPass || !lastPass) return null;
 
+  // A start or an end splits the line only if the recording went on well beyond it.
+  const points = getRoutePoints(legs);
   if (place.kind === 'start') {
-    return firstPass.index === 0 ? toInsertion(firstPass) : { index: 0, waypointCount: 0 };
+    const isFirst = firstPass.index > 0 || getDistanceM(points[0]!, place) <= MAX_LINE_DISTANCE_M;
+    return isFirst ? { index: 0, waypointCount: 0 } : toInsertion(firstPass);
   }
   if (place.kind === 'end') {
-    return lastPass.index === legs.length - 1 ? toInsertion(lastPass) : getEndInsertion(legs);
+    const isLast =
+      lastPass.index < legs.length - 1 ||
+      getDistanceM(points.at(-1)!, place) <= MAX_LINE_DISTANCE_M;
+    return isLast ? getEndInsertion(legs) : toInsertion(lastPass);
   }
   const { arrivedAt } = place;
   if (!arrivedAt) return toInsertion(lastPass);
