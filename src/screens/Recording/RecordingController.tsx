@@ -33,17 +33,23 @@ export function RecordingController(): null {
 
     if (AppState.currentState !== 'background') resume();
     const appState = AppState.addEventListener('change', (state) => state === 'active' && resume());
-    const unsubscribe = context.database.subscribe((topics) => {
-      // Deleting the tour changes the logbook alone; a stored fix changes the recording too.
-      if (topics.has(LOGBOOK_TOPIC) && !topics.has(RECORDING_TOPIC)) stopIfDue();
-    });
     const timer = setTimeout(stopIfDue, deadlineMs - Date.now());
     return () => {
       appState.remove();
-      unsubscribe();
       clearTimeout(timer);
     };
   }, [context, deadlineMs]);
+
+  // Also for a notice, which nothing else could dismiss once its tour is deleted.
+  useEffect(() => {
+    if (!tourId) return;
+    return context.database.subscribe((topics) => {
+      // Deleting the tour changes the logbook alone; a stored fix changes the recording too.
+      if (topics.has(LOGBOOK_TOPIC) && !topics.has(RECORDING_TOPIC)) {
+        void stopRecordingIfDue(context).catch(reportFailure);
+      }
+    });
+  }, [context, tourId]);
 
   useEffect(() => {
     if (!tourId || !status || status === 'active') return;

@@ -83,6 +83,18 @@ test.each([
   await waitFor(() => expect(location.request).toBeNull());
 });
 
+test('deleting a tour whose recording has timed out removes the notice', async () => {
+  const { database, location, tour } = await createRecordingFixture([]);
+  const recording = { ...(await getRecording(database)), status: 'timedOut' };
+  await database.runTransaction((transaction) => saveRecording(transaction, recording));
+  await renderApp({ database, device: { location } });
+  await screen.findByRole('button', { name: 'View' });
+
+  await act(() => deleteRecord(database, 'tours', tour.id));
+
+  await waitFor(async () => expect(await getRecording(database)).toBeNull());
+});
+
 test('after the timeout the tour offers to continue', async () => {
   const { database, location, tour } = await createRecordingFixture([]);
   const startedAtMs = Date.now() - RECORDING_TIMEOUT_MS;
