@@ -9,27 +9,31 @@ export const ARRIVAL_RADIUS_M = 200;
 /** A place added this close to the device is the place where the traveller is. */
 export const NEARBY_RADIUS_M = 1000;
 
-/** Among equally good legs, takes the first that is not behind what has been recorded already. */
-function pickNextLegIndex(legs: readonly Leg[], indexes: number[]): number {
-  const lastRecordedIndex = legs.map((leg) => leg.waypoints.length > 0).lastIndexOf(true);
-  return indexes.find((index) => index >= lastRecordedIndex) ?? indexes.at(-1) ?? 0;
+/** Among legs that are equally near `position`, prefers the first one from `minIndex` on. */
+function findNearestLegIndex(legs: readonly Leg[], position: LatLon, minIndex: number): number {
+  const departureIndex = legs.findIndex(
+    ({ place }, index) =>
+      index >= minIndex && place && getDistanceM(place, position) <= ARRIVAL_RADIUS_M,
+  );
+  if (departureIndex >= 0) return departureIndex;
+
+  const distancesM = legs.map((_, index) => getLegDistanceToM(legs, index, position));
+  const maxDistanceM = Math.min(...distancesM) + ARRIVAL_RADIUS_M;
+  const isNearest = distancesM.map((distanceM) => distanceM <= maxDistanceM);
+  const nextIndex = isNearest.indexOf(true, minIndex);
+  return nextIndex >= 0 ? nextIndex : isNearest.lastIndexOf(true);
 }
 
-/** Returns the index of the leg nearest the first fix of a recording. */
+/** Returns the index of the leg in which a recording starts whose first fix is at `position`. */
 export function findStartLegIndex(legs: readonly Leg[], position: LatLon): number {
-  const indexes = legs.map((_, index) => index);
-  const departureIndexes = indexes.filter((index) => {
-    const place = legs[index]?.place;
-    return place && getDistanceM(place, position) <= ARRIVAL_RADIUS_M;
-  });
-  if (departureIndexes.length > 0) return pickNextLegIndex(legs, departureIndexes);
+  const lastRecordedIndex = legs.map((leg) => leg.waypoints.length > 0).lastIndexOf(true);
+  const index = findNearestLegIndex(legs, position, Math.max(lastRecordedIndex, 0));
+  if (index >= lastRecordedIndex || legs[index]!.waypoints.length === 0) return index;
 
-  const distancesM = indexes.map((index) => getLegDistanceToM(legs, index, position));
-  const maxDistanceM = Math.min(...distancesM) + ARRIVAL_RADIUS_M;
-  return pickNextLegIndex(
-    legs,
-    indexes.filter((index) => distancesM[index]! <= maxDistanceM),
-  );
+  // The nearest leg is recorded already. On a return along it, the latest path continues instead.
+  const pathEndM = getDistanceM(legs[lastRecordedIndex]!.waypoints.at(-1)!, position);
+  const legEndM = getDistanceM(legs[index + 1]!.place!, position);
+  return pathEndM <= legEndM + NEARBY_RADIUS_M ? lastRecordedIndex : index;
 }
 
 /**

@@ -1,30 +1,21 @@
 import type { LatLon } from '../geo/coordinates';
-import { getDistanceM, getLineLengthM, getSegmentApproach } from '../geo/distance';
+import { getDistanceM, getLineLengthM } from '../geo/distance';
 import type { Waypoint } from '../records';
 import { getRoutePoints, type Leg } from '../route/route';
+import { findMinIndex, findOrderedSplits, getSplitDistancesM } from './closestSplits';
 import { ARRIVAL_RADIUS_M, NEARBY_RADIUS_M } from './legChoice';
 
-/** Returns how many points of `path` precede its closest approach to `place`, within min..max. */
-function findClosestSplit(path: Waypoint[], place: LatLon, min: number, max: number): number {
-  let closest = { distanceM: Infinity, count: max };
-  for (let count = Math.max(min, 1); count <= Math.min(max, path.length - 1); count += 1) {
-    const { distanceM, fraction } = getSegmentApproach(place, path[count - 1]!, path[count]!);
-    if (distanceM >= closest.distanceM) continue;
-    const isAtEnd = fraction === 1 && count < max;
-    const isAtStart = fraction === 0 && count > min;
-    closest = { distanceM, count: isAtEnd ? count + 1 : isAtStart ? count - 1 : count };
-  }
-  return closest.count;
+/** A place that was reached keeps that pass, unless another brings the other places much closer. */
+function getReachedPlaceCosts(path: Waypoint[], place: LatLon, entryIndex: number): number[] {
+  let exitIndex = entryIndex;
+  while (path[exitIndex] && getDistanceM(path[exitIndex]!, place) <= ARRIVAL_RADIUS_M)
+    exitIndex += 1;
+  return getSplitDistancesM(path, place).map((distanceM, split) =>
+    split >= entryIndex && split <= exitIndex ? distanceM : distanceM + ARRIVAL_RADIUS_M,
+  );
 }
 
-/** Returns the index of the first point after `entryIndex` that is outside the place's radius. */
-function findExitIndex(path: Waypoint[], place: LatLon, entryIndex: number): number {
-  let index = entryIndex;
-  while (path[index] && getDistanceM(path[index]!, place) <= ARRIVAL_RADIUS_M) index += 1;
-  return index;
-}
-
-/** Deals `path` out to the legs: `starts[i]` of its points come before leg `i`. */
+/** Distributes `path` among the legs: `starts[i]` of its points come before leg `i`. */
 function distributePath(legs: readonly Leg[], path: Waypoint[], starts: number[]): Leg[] {
   const pathPoints = new Set(path);
   return legs.map(({ place, waypoints }, index) => {
@@ -57,35 +48,39 @@ export function splitRecordedPath(legs: readonly Leg[], recordedIds: ReadonlySet
   const getLengthM = (candidate: number[]): number =>
     getLineLengthM(getRoutePoints(distributePath(legs, path, candidate)));
 
-  function splitIfShorter(legIndex: number, count: number): boolean {
-    const candidate = starts.map((start, index) => (index === legIndex ? count : start));
+  /** Moves the place of a leg to its closest approach between its neighbours, if that is shorter. */
+  function splitIfShorter(legIndex: number): boolean {
+    const distancesM = getSplitDistancesM(path, legs[legIndex]!.place!);
+    const split = findMinIndex(
+      distancesM,
+      starts[legIndex - 1]!,
+      starts[legIndex + 1] ?? path.length,
+    );
+    const candidate = starts.map((start, index) => (index === legIndex ? split : start));
     const isShorter = getLengthM(candidate) < getLengthM(starts);
     if (isShorter) starts = candidate;
     return isShorter;
   }
 
-  for (let index = firstLegIndex + 1; index <= lastLegIndex; index += 1) {
-    const place = legs[index]!.place!;
-    const entry = starts[index]!;
-    const end = starts[index + 1] ?? path.length;
-    // A place that was reached keeps the pass that reached it; a skipped one takes the closest.
-    starts[index] = hasShare[index]
-      ? findClosestSplit(path, place, entry, Math.min(findExitIndex(path, place, entry), end))
-      : findClosestSplit(path, place, starts[index - 1]!, end);
-  }
+  const costsByPlace = legs.slice(firstLegIndex + 1, lastLegIndex + 1).map(({ place }, offset) => {
+    const index = firstLegIndex + 1 + offset;
+    return hasShare[index]
+      ? getReachedPlaceCosts(path, place!, starts[index]!)
+      : getSplitDistancesM(path, place!);
+  });
+  starts.splice(firstLegIndex + 1, costsByPlace.length, ...findOrderedSplits(costsByPlace));
 
   // Beyond the last leg, a place that was passed is told from one still ahead by the length.
   for (let index = lastLegIndex + 1; legs[index]?.waypoints.length === 0; index += 1) {
-    const count = findClosestSplit(path, legs[index]!.place!, starts[index - 1]!, path.length);
-    if (!splitIfShorter(index, count)) break;
+    if (!splitIfShorter(index)) break;
   }
 
-  // A recording that began far from its first leg's place may have been on the way to it.
-  const { place, waypoints } = legs[firstLegIndex]!;
-  const isFarFromPlace = place && getDistanceM(place, firstPoint) > NEARBY_RADIUS_M;
-  if (isFarFromPlace && place.kind !== 'start' && waypoints[0] === firstPoint) {
-    const end = starts[firstLegIndex + 1] ?? path.length;
-    splitIfShorter(firstLegIndex, findClosestSplit(path, place, 0, end));
+  // A recording that began far from the places before it may have been on the way to them.
+  for (let index = firstLegIndex; index > 0; index -= 1) {
+    const { place, waypoints } = legs[index]!;
+    const isOrigin = place!.kind === 'start' || getDistanceM(place!, firstPoint) <= NEARBY_RADIUS_M;
+    const hasEarlierPath = waypoints.length > 0 && waypoints[0] !== firstPoint;
+    if (isOrigin || hasEarlierPath || !splitIfShorter(index)) break;
   }
   return distributePath(legs, path, starts);
 }

@@ -1,9 +1,10 @@
 import { buildPlaceFields } from '../../../test/factories';
 import { buildFixes, createRecordingFixture } from '../../../test/recordingFixture';
 import { buildNamedPosition, toPosition } from '../../../test/routeFixture';
-import { deleteRecord } from '../edits';
+import { FINE_DETAIL } from '../../domain/recording/recording';
+import { deleteRecord, restoreRecord } from '../edits';
 import { addPlace } from '../places';
-import { recordFixes, stopRecording } from './recorder';
+import { recordFixes, startRecording, stopRecording } from './recorder';
 
 const A = buildNamedPosition('A', 0);
 
@@ -109,4 +110,122 @@ test('the path goes on in order after the place of its leg is deleted', async ()
   await recordFixes(fixture.context, buildFixes([4, 5], 5));
 
   expect(await fixture.describeRoute()).toEqual(['A', 0.1, 1, 2, 3, 4, 5]);
+});
+
+test('the path stays in its leg when it passes a place at more than 200 m', async () => {
+  const places = [A, buildNamedPosition('B', 2.5, 0.25), buildNamedPosition('C', 9)];
+  const { context, describeRoute } = await createRecordingFixture(places);
+
+  await recordFixes(context, buildFixes([1, 2, 3, 4]));
+
+  expect(await describeRoute()).toEqual(['A', 1, 2, 3, 4, 'B', 'C']);
+});
+
+test('a step that passes several places moves on to the leg of the earliest', async () => {
+  const places = [A, buildNamedPosition('B', 2.3), buildNamedPosition('C', 2.6)];
+  const { context, describeRoute } = await createRecordingFixture(places);
+
+  await recordFixes(context, buildFixes([1, 2, 3]));
+
+  expect(await describeRoute()).toEqual(['A', 1, 2, 'B', 3, 'C']);
+});
+
+test('a loop with a dense start does not reach its end place while leaving', async () => {
+  const { context, describeRoute } = await createRecordingFixture([
+    A,
+    buildNamedPosition('End', 0),
+  ]);
+
+  await recordFixes(context, buildFixes([0.05, 1, 2]));
+
+  expect(await describeRoute()).toEqual(['A', 0.05, 1, 2, 'End']);
+});
+
+test('a place passed twice keeps the pass that reached it', async () => {
+  const places = [A, buildNamedPosition('B', 1.5)];
+  const steps = [[1, 0.1], [2, 0.1], 3, 2, 1];
+
+  expect(await describeRecordedRoute(places, steps)).toEqual(['A', 1, 'B', 2, 3, 2, 1]);
+});
+
+test('a hotel passed on the way to a sight is put at the return', async () => {
+  const places = [A, buildNamedPosition('Sight', 4.2), buildNamedPosition('Hotel', 1.5)];
+
+  const route = await describeRecordedRoute(places, [1, 2, 3, 4, [3, 0.5], 2, 1]);
+
+  expect(route).toEqual(['A', 1, 2, 3, 4, 'Sight', 3, 2, 'Hotel', 1]);
+});
+
+test('places less than 200 m apart are each put at their closest approach', async () => {
+  const places = [A, buildNamedPosition('B', 0.52), buildNamedPosition('C', 0.62)];
+  const { context, tour, describeRoute } = await createRecordingFixture(places);
+  await startRecording(context, tour, FINE_DETAIL);
+
+  await recordFixes(context, buildFixes([0.3, 0.35, 0.45, 0.5, 0.55, 0.6, 0.65]));
+  await stopRecording(context);
+
+  expect(await describeRoute()).toEqual(['A', 0.3, 0.35, 0.45, 0.5, 'B', 0.55, 0.6, 'C', 0.65]);
+});
+
+test('a round trip that starts nearest its last leg visits the places in order', async () => {
+  const places = [
+    buildNamedPosition('A', 4.5, 3),
+    buildNamedPosition('B', 7.5, 0),
+    buildNamedPosition('C', 1.5, -1),
+  ];
+  const steps = [0, [2, 1.5], [4, 3], [5, 3], [7, 0.5], [7.6, -0.5], [4, -1], [2, -1], [1, -1]];
+
+  const route = await describeRecordedRoute(places, steps);
+
+  expect(route).toEqual([0, 2, 4, 'A', 5, 7, 'B', 7.6, 4, 2, 'C', 1]);
+});
+
+describe('the way home, after a second night at a hotel', () => {
+  const items = [A, 2, 4, buildNamedPosition('Hotel', 5), 7, buildNamedPosition('Lake', 9), 7, 5];
+  const earlierDays = ['A', 2, 4, 'Hotel', 7, 'Lake', 7, 5];
+
+  test('follows the earlier days when it starts at the hotel', async () => {
+    expect(await describeRecordedRoute(items, [4.9, 4, 3])).toEqual([...earlierDays, 4.9, 4, 3]);
+  });
+
+  test('follows the earlier days when it starts on the road of the first day', async () => {
+    expect(await describeRecordedRoute(items, [3, 2, 1])).toEqual([...earlierDays, 3, 2, 1]);
+  });
+});
+
+test('an unfinished earlier leg is continued, although a later one is recorded', async () => {
+  const items = [A, 1, 2, buildNamedPosition('B', 10), 12, 19, buildNamedPosition('C', 20)];
+
+  const route = await describeRecordedRoute(items, [2.1, 3, 4]);
+
+  expect(route).toEqual(['A', 1, 2, 2.1, 3, 4, 'B', 12, 19, 'C']);
+});
+
+test('a day trip from a hotel that is planned three times starts at its next stay', async () => {
+  const hotel = buildNamedPosition('Hotel', 0);
+  const items = [
+    hotel,
+    2,
+    buildNamedPosition('S', 3),
+    1,
+    hotel,
+    buildNamedPosition('T', -9),
+    hotel,
+  ];
+
+  const route = await describeRecordedRoute(items, [-0.1, -1, -2]);
+
+  expect(route).toEqual(['Hotel', 2, 'S', 1, 'Hotel', -0.1, -1, -2, 'T', 'Hotel']);
+});
+
+test('a place deleted before a recording is restored where it was', async () => {
+  const items = [A, 1, buildNamedPosition('B', 1.5), 2, buildNamedPosition('C', 5.1)];
+  const { context, database, places, describeRoute } = await createRecordingFixture(items);
+  await deleteRecord(database, 'places', places[1].id);
+  await recordFixes(context, buildFixes([3, 4, 5, 6]));
+  await stopRecording(context);
+
+  await restoreRecord(database, 'places', places[1].id);
+
+  expect(await describeRoute()).toEqual(['A', 1, 'B', 2, 3, 4, 5, 'C', 6]);
 });

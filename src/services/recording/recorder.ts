@@ -1,17 +1,13 @@
 import { Mutex } from 'async-mutex';
 
-import type { Database, Transaction } from '../../db/database';
-import { clearRecording, getRecording, listStoredFixes, saveRecording } from '../../db/recording';
-import { getLiveRecord, getRoute } from '../../db/recordReader';
-import { refreshTour } from '../../db/tourSummaries';
+import type { Database } from '../../db/database';
+import { clearRecording, getRecording, saveRecording } from '../../db/recording';
+import { getLiveRecord } from '../../db/recordReader';
 import type { LocationAccess, LocationDevice, LocationRequest } from '../../device/location';
 import type { Fix, RecordingDetail } from '../../domain/recording/fix';
-import { getFinalFix } from '../../domain/recording/fixFilter';
-import { splitRecordedPath } from '../../domain/recording/pathSplit';
 import { createRecording, getDeadlineMs, type Recording } from '../../domain/recording/recording';
 import type { Tour } from '../../domain/records';
-import { moveWaypointsToLeg } from '../waypoints';
-import { appendFix } from './appendFix';
+import { finishPath } from './finishPath';
 import { storeFixes } from './storeFixes';
 
 /** All of a recording's state is in the database, so these work with or without a UI. */
@@ -27,24 +23,6 @@ const lifecycleMutex = new Mutex();
 
 function canRecord({ isServiceEnabled, isPrecise, foreground }: LocationAccess): boolean {
   return isServiceEnabled && isPrecise && foreground === 'granted';
-}
-
-async function finishPath(
-  transaction: Transaction,
-  recording: Recording,
-  createId: () => string,
-): Promise<void> {
-  const finalFix = getFinalFix(recording.filter, recording.detail);
-  if (finalFix) await appendFix(transaction, recording, finalFix, createId());
-
-  const recordedIds = new Set((await listStoredFixes(transaction)).map((fix) => fix.waypointId));
-  const legs = await getRoute(transaction, recording.tourId);
-  for (const [index, { place, waypoints }] of splitRecordedPath(legs, recordedIds).entries()) {
-    // An unchanged leg is left alone, so that the waypoints of a deleted place still name it.
-    const isChanged = waypoints.some((point, offset) => point !== legs[index]?.waypoints[offset]);
-    if (isChanged) await moveWaypointsToLeg(transaction, waypoints, place?.id ?? null);
-  }
-  await refreshTour(transaction, recording.tourId);
 }
 
 /** With a `status`, the recording stays stored as a notice for the user. */
