@@ -82,6 +82,7 @@ test('pending changes, sign-out and another account', async ({ page }) => {
   await requestCode(page, createEmail());
   await enterCode(page, TEST_CODE);
   await page.getByRole('radio', { name: /^Add them/ }).click();
+  await expect(page.getByText('Signed out', { exact: true })).toBeHidden();
   await captureScreen(page, 'sign-in-another-account');
 });
 
