@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildPlaces, buildTour } from '../../test/factories';
 import { captureScreen, expect, openApp, test } from '../support';
+import { generateLongLogbook } from './longLogbook';
 
 async function searchTours(page: Page, query: string) {
   await page.getByRole('searchbox').fill(query);
@@ -58,9 +59,8 @@ test('search', async ({ page }) => {
   await captureScreen(page, 'tours-no-results');
 });
 
-test('the large logbook', async ({ page }) => {
-  test.slow();
-  await openApp(page, { logbook: 'large' });
+test('a thousand tours', async ({ page }) => {
+  await openApp(page, { records: generateLongLogbook() });
   await expect(page.getByText(/^1,000 tours/)).toBeVisible();
   await captureScreen(page, 'tours-large');
 

@@ -4,12 +4,15 @@ import { formatCount, formatNumber } from '../../format/numbers';
 const EQUATOR_LENGTH_M = 40_075_017;
 const MARATHON_LENGTH_M = 42_195;
 
+/** A line never breaks between a number and its noun. */
 export function formatTotalCounts({ tourCount, dayCount, placeCount }: Totals): string {
   return [
     formatCount(tourCount, 'tour'),
     formatCount(dayCount, 'day'),
     formatCount(placeCount, 'place'),
-  ].join(' · ');
+  ]
+    .map((count) => count.replace(' ', '\u00a0'))
+    .join(' · ');
 }
 
 /** Compares a distance with one that people can picture. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -12,6 +12,10 @@ import { SortSheet } from './SortSheet';
 /** Keeps a pasted text far below SQLite's limit on the length of a pattern. */
 const MAX_QUERY_LENGTH = 500;
 
+const SEARCH_LABEL = 'Search tours, notes, diary';
+/** The narrowest screen on which the label fits as the placeholder, at the default text size. */
+const FULL_PLACEHOLDER_MIN_WIDTH = 360;
+
 interface SearchBarProps {
   sort: TourSort;
   onSortChange: (sort: TourSort) => void;
@@ -19,11 +23,13 @@ interface SearchBarProps {
 
 export function SearchBar({ sort, onSortChange }: SearchBarProps) {
   const query = useFilterStore((filter) => filter.query);
+  const { width, fontScale } = useWindowDimensions();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   return (
     <Row gap={10} style={styles.row}>
       <SearchField
-        label="Search tours, notes, diary"
+        label={SEARCH_LABEL}
+        placeholder={width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? 'Search' : SEARCH_LABEL}
         value={query}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={setSearchQuery}
