@@ -4,10 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../config/theme';
+import { splitIntoBatches } from '../../domain/batches';
 import type { Totals } from '../../domain/stats/totals';
 import { formatDistanceValue, formatNumber, pluralizeNoun } from '../../format/numbers';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { describeDistance } from './statsText';
+
+/** The figures of a large logbook take two rows. */
+const MAX_ROW_CHARACTER_COUNT = 15;
 
 interface TotalsCardProps {
   totals: Totals;
@@ -24,6 +28,13 @@ function createStat(count: number | undefined, singular: string, plural?: string
 
 export function TotalsCard({ totals, countryCount }: TotalsCardProps) {
   const unit = useSettingsStore((settings) => settings.unit);
+  const stats = [
+    createStat(totals.tourCount, 'tour'),
+    createStat(totals.dayCount, 'day'),
+    createStat(totals.placeCount, 'place'),
+    createStat(countryCount, 'country', 'countries'),
+  ];
+  const fitsOneRow = stats.map((stat) => stat.value).join('').length <= MAX_ROW_CHARACTER_COUNT;
   return (
     <LinearGradient
       colors={[colors.heroStart, colors.heroEnd]}
@@ -40,14 +51,9 @@ export function TotalsCard({ totals, countryCount }: TotalsCardProps) {
         </Text>
         <Text variant="metadata">{describeDistance(totals.distanceM)}</Text>
       </View>
-      <StatRow
-        stats={[
-          createStat(totals.tourCount, 'tour'),
-          createStat(totals.dayCount, 'day'),
-          createStat(totals.placeCount, 'place'),
-          createStat(countryCount, 'country', 'countries'),
-        ]}
-      />
+      {splitIntoBatches(stats, fitsOneRow ? 4 : 2).map((rowStats, index) => (
+        <StatRow key={index} stats={rowStats} />
+      ))}
     </LinearGradient>
   );
 }

@@ -28,7 +28,7 @@ export function ToursHeader({ status, tours, allTours, isFiltered }: FilteredTou
       <Row gap={10} style={styles.row}>
         <View style={styles.titles}>
           <Wordmark />
-          <Text variant="metadata" aria-live="polite" maxFontSizeMultiplier={1.4}>
+          <Text variant="metadata" aria-live="polite" numberOfLines={1} adjustsFontSizeToFit>
             {subtitle}
           </Text>
         </View>
