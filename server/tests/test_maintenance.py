@@ -88,6 +88,40 @@ def test_purge_leaves_the_same_ids_of_another_user(device, create_device, engine
     assert read_all_records(other_device) == batch
 
 
+@pytest.mark.parametrize("deletion", ["is_tour_deleted", "is_place_deleted"])
+def test_purge_leaves_children_whose_parent_another_user_deleted(
+    device, create_device, engine, deletion
+):
+    # A recent purge exempts this user, so that the tombstone outlasts the other user's purge.
+    store_expired_tombstone(device, engine)
+    run_maintenance(engine)
+    device.pull_pages()
+    other_device = create_device("grace@example.com")
+    deleted_batch = create_tour_with_children(**{deletion: True})
+    live_batch = {
+        collection: [record | {"deleted": False} for record in records]
+        for collection, records in deleted_batch.items()
+    }
+    device.store(**deleted_batch)
+    other_device.store(**live_batch)
+    store_expired_tombstone(other_device, engine)
+
+    run_maintenance(engine)
+
+    assert read_all_records(other_device) == live_batch
+
+
+def test_purge_leaves_the_tombstones_of_a_user_who_is_not_due(device, create_device, engine):
+    store_expired_tombstone(device, engine)
+    run_maintenance(engine)
+    store_expired_tombstone(device, engine)
+    store_expired_tombstone(create_device("grace@example.com"), engine)
+
+    run_maintenance(engine)
+
+    assert len(device.read_account("tours")) == 1
+
+
 def test_purge_advances_the_cursor_to_purged_through(device, engine):
     store_expired_tombstone(device, engine)
     previous_cursor = device.cursor

@@ -33,6 +33,26 @@ test('getSegmentApproach finds the closest point inside a segment that crosses 1
   expect(approach).toEqual({ distanceM: expect.closeTo(1112, 0), fraction: expect.closeTo(0.5) });
 });
 
+test('getSegmentApproach measures the short way to a segment beyond 180°', () => {
+  const target = { lat: 0, lon: 179.999 };
+
+  const approach = getSegmentApproach(
+    target,
+    { lat: -1, lon: -179.999 },
+    { lat: 1, lon: -179.999 },
+  );
+
+  expect(approach.distanceM).toBeCloseTo(222, 0);
+});
+
+test('getSegmentApproach halves a difference of longitude at 60° north', () => {
+  const target = { lat: 60, lon: 10.01 };
+
+  const approach = getSegmentApproach(target, { lat: 59, lon: 10 }, { lat: 61, lon: 10 });
+
+  expect(approach.distanceM).toBeCloseTo(556, 0);
+});
+
 test('unwrapLongitudes takes the Pacific from Tokyo to Honolulu', () => {
   const bounds = getBounds(unwrapLongitudes([tokyo, honolulu]));
 

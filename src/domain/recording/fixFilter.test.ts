@@ -17,6 +17,15 @@ test('a fix is accepted only once the interval has passed', () => {
   expect(getAcceptedIndexes(fixes)).toEqual([0, 3]);
 });
 
+test('a fix that arrives slightly before the interval has passed is accepted', () => {
+  const fixes = buildFixes([0, 1, 2]).map((fix, index) => ({
+    ...fix,
+    timestampMs: index * 59_000,
+  }));
+
+  expect(getAcceptedIndexes(fixes)).toEqual([0, 1, 2]);
+});
+
 test('a fix is accepted only once the device has moved the minimum distance', () => {
   expect(getAcceptedIndexes(buildFixes([0, 0.07, 0.14, 0.21, 0.28]))).toEqual([0, 3]);
 });

@@ -20,7 +20,7 @@ function getChangedOrders(places: readonly OrderedPlace[], orders: number[]): Or
 
 /**
  * Returns the `order` changes that store `places` in the given sequence. The values in use are
- * dealt out again, so that few records change and a deleted place keeps its gap.
+ * reassigned, so that few records change and a deleted place keeps its gap.
  */
 export function getReorderChanges(places: readonly OrderedPlace[]): OrderedPlace[] {
   const orders = places.map((place) => place.order).sort((left, right) => left - right);

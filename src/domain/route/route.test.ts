@@ -43,6 +43,14 @@ test('buildRoute puts the legs of missing places where they add the least distan
   expect(getLongitudes(buildRoute(places, waypoints))).toEqual([0, 10, 11, 13, 14, 16, 17, 20]);
 });
 
+test('buildRoute puts the leg of a missing place after a lone place on a tie', () => {
+  const waypoints = buildLeg('tour', 'missing', onEquator(1, 2, 1));
+
+  const legs = buildRoute(buildPlaces('tour', onEquator(0)), waypoints);
+
+  expect(getLongitudes(legs)).toEqual([0, 1, 2, 1]);
+});
+
 test('resolveWaypoints names the leg that an orphaned waypoint is drawn in', () => {
   const places = buildPlaces('tour', onEquator(0, 10));
   const waypoints = [

@@ -213,9 +213,11 @@ test('a day trip from a hotel that is planned three times starts at its next sta
     hotel,
   ];
 
-  const route = await describeRecordedRoute(items, [-0.1, -1, -2]);
+  const { context, describeRoute } = await createRecordingFixture(items);
 
-  expect(route).toEqual(['Hotel', 2, 'S', 1, 'Hotel', -0.1, -1, -2, 'T', 'Hotel']);
+  await recordFixes(context, buildFixes([-0.1, -1, -2]));
+
+  expect(await describeRoute()).toEqual(['Hotel', 2, 'S', 1, 'Hotel', -0.1, -1, -2, 'T', 'Hotel']);
 });
 
 test('a place deleted before a recording is restored where it was', async () => {
@@ -228,4 +230,20 @@ test('a place deleted before a recording is restored where it was', async () => 
   await restoreRecord(database, 'places', places[1].id);
 
   expect(await describeRoute()).toEqual(['A', 1, 'B', 2, 3, 4, 5, 'C', 6]);
+});
+
+test('a recording that starts between the way out and the way back takes the way out', async () => {
+  const places = [A, buildNamedPosition('B', 9), buildNamedPosition('End', 0)];
+
+  expect(await describeRecordedRoute(places, [2, 3, 4])).toEqual(['A', 2, 3, 4, 'B', 'End']);
+});
+
+test('a start stays first, although the path only leads to it', async () => {
+  const start = { ...buildNamedPosition('Start', 4), kind: 'start' };
+
+  expect(await describeRecordedRoute([start], [1, 2, 3])).toEqual(['Start', 1, 2, 3]);
+});
+
+test('a recording that returns to the place of its leg follows the earlier path', async () => {
+  expect(await describeRecordedRoute([A, 1, 2], [9, 5, 1])).toEqual(['A', 1, 2, 9, 5, 1]);
 });

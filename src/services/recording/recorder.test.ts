@@ -4,8 +4,9 @@ import { seedRecords } from '../../../test/database';
 import { buildTour } from '../../../test/factories';
 import { createFakeLocation } from '../../../test/fakes/location';
 import { buildFixes, createRecordingFixture, DETAIL } from '../../../test/recordingFixture';
-import { buildNamedPosition } from '../../../test/routeFixture';
+import { buildNamedPosition, toPosition } from '../../../test/routeFixture';
 import { getRecording } from '../../db/recording';
+import { storeRemoteRecords, writeRecords } from '../../db/recordWriter';
 import { getTourSummary } from '../../db/tourSummaries';
 import { RECORDING_TIMEOUT_MS } from '../../domain/recording/recording';
 import { deleteRecord } from '../edits';
@@ -15,7 +16,7 @@ const STEPS = [1, 2, 3, 4, 5, 6];
 
 afterEach(() => jest.restoreAllMocks());
 
-function passTimeout() {
+function advancePastTimeout() {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + RECORDING_TIMEOUT_MS + 1);
 }
 
@@ -51,6 +52,49 @@ describe('batches', () => {
     });
 
     await fc.assert(property, { seed: 1, numRuns: 25 });
+  });
+
+  test('a late fix after the last waypoint is stored before a fix that is still held', async () => {
+    const { context, describeRoute } = await createRecordingFixture([]);
+    const [first, second, third] = buildFixes([1, 2, 3]);
+    await recordFixes(context, [first, third]);
+
+    await recordFixes(context, [second]);
+    await stopRecording(context);
+
+    expect(await describeRoute()).toEqual([1, 2, 3]);
+  });
+
+  test('a late fix adds its detour to the distance', async () => {
+    const { context, database, tour } = await createRecordingFixture([]);
+    const [first, detour, ...laterFixes] = buildFixes([0, [0.8, 0.6], 1.6, 2.6]);
+    await recordFixes(context, [first, ...laterFixes]);
+
+    await recordFixes(context, [detour]);
+
+    expect((await getTourSummary(database, tour.id)).distanceM).toBeCloseTo(3000, -1);
+  });
+
+  test('a cached fix from before the start is ignored', async () => {
+    const { context, describeRoute } = await createRecordingFixture([]);
+
+    await recordFixes(context, [...buildFixes([-5], -5), ...buildFixes([1, 2, 3])]);
+
+    expect(await describeRoute()).toEqual([1, 2, 3]);
+  });
+
+  test('the distance stays exact when sync moves the next place', async () => {
+    const items = [buildNamedPosition('A', 0), buildNamedPosition('B', 8)];
+    const { context, database, tour, places } = await createRecordingFixture(items);
+    await recordFixes(context, buildFixes([0, 1, 2]));
+    const movedPlace = { ...places[1], ...toPosition(4, 3), updatedAt: new Date().toISOString() };
+    await writeRecords(database, (transaction) =>
+      storeRemoteRecords(transaction, { places: [movedPlace] }),
+    );
+
+    await recordFixes(context, buildFixes([3, 4], 4));
+
+    expect((await getTourSummary(database, tour.id)).distanceM).toBeCloseTo(7000, -1);
   });
 
   test('a fix with an accuracy worse than 100 m is ignored', async () => {
@@ -100,6 +144,24 @@ describe('lifecycle', () => {
     expect(await describeRoute()).toEqual([1, 2, 3, 3.5]);
   });
 
+  test('Stop derives the sketch of the recorded path', async () => {
+    const { context, database, tour } = await createRecordingFixture([]);
+    await recordFixes(context, buildFixes([1, 2, 3]));
+
+    await stopRecording(context);
+
+    expect(await getTourSummary(database, tour.id)).toMatchObject({ sketch: '0,50 50,50 100,50' });
+  });
+
+  test.each(['isServiceEnabled', 'isPrecise'])('losing %s ends the recording', async (flag) => {
+    const { context, database, location } = await createRecordingFixture([]);
+    location.access[flag] = false;
+
+    await resumeRecording(context);
+
+    expect(await getRecording(database)).toMatchObject({ status: 'accessLost' });
+  });
+
   test('a recording goes on after the app is killed and restarted', async () => {
     const { context, describeRoute } = await createRecordingFixture([]);
     await recordFixes(context, buildFixes([1, 2]));
@@ -125,7 +187,7 @@ describe('lifecycle', () => {
 
   test('a timeout that passed while the app was closed leaves a notice', async () => {
     const { context, database, location } = await createRecordingFixture([]);
-    passTimeout();
+    advancePastTimeout();
 
     await resumeRecording(context);
 
@@ -136,7 +198,7 @@ describe('lifecycle', () => {
   test('a batch that spans the timeout is stored up to it', async () => {
     const { context, describeRoute } = await createRecordingFixture([]);
     const fixes = buildFixes(STEPS, 12 * 60 - 2.5);
-    passTimeout();
+    advancePastTimeout();
 
     await recordFixes(context, fixes);
 
