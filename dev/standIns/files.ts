@@ -14,20 +14,23 @@ function toIncomingFile(file: File): IncomingFile {
   };
 }
 
-export function chooseBrowserFile(accept = ''): Promise<File | null> {
+function chooseBrowserFiles(options: { accept?: string; multiple?: boolean }): Promise<File[]> {
   return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
-    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
-    input.addEventListener('cancel', () => resolve(null));
+    const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
 }
 
+export async function chooseBrowserFile(accept = ''): Promise<File | null> {
+  return (await chooseBrowserFiles({ accept }))[0] ?? null;
+}
+
 /** The browser's file chooser stands in for the picker, and a download for the share sheet. */
 export const previewFiles: Files = {
-  async pickFile() {
-    const file = await chooseBrowserFile();
-    return file && toIncomingFile(file);
+  async pickFiles() {
+    return (await chooseBrowserFiles({ multiple: true })).map(toIncomingFile);
   },
 
   openFile(uri) {

@@ -4,12 +4,22 @@ import type { Page } from '@playwright/test';
 
 import { navigateTo } from './app';
 
-/** Picks a file on the Import screen. */
-export async function chooseFile(page: Page, name: string, text: string): Promise<void> {
+/** Picks files on the Import screen. */
+export async function chooseFiles(page: Page, textByName: Record<string, string>): Promise<void> {
   const pendingChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
   const chooser = await pendingChooser;
-  await chooser.setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+  await chooser.setFiles(
+    Object.entries(textByName).map(([name, text]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(text),
+    })),
+  );
+}
+
+export function chooseFile(page: Page, name: string, text: string): Promise<void> {
+  return chooseFiles(page, { [name]: text });
 }
 
 /** Presses a button that opens the share sheet, which in the preview is a download. */
@@ -29,7 +39,7 @@ export async function shareFile(
 export async function openShareSheet(
   page: Page,
   tourId: string,
-  action: 'Share by QR' | 'Export as file',
+  action: 'Share by QR' | 'Export as file' | 'Export as GPX',
 ): Promise<void> {
   await navigateTo(page, 'TourDetail', { tourId });
   await page.getByRole('button', { name: 'Tour menu' }).click();

@@ -18,11 +18,20 @@ interface FileCardProps {
   title: string;
   subtitle: string;
   counts: RecordCounts;
+  /** False for a format that has no diary. */
+  hasDiaryCount?: boolean;
   variant?: 'default' | 'raised';
 }
 
 /** A file on its way in or out, with the counts of its records. */
-export function FileCard({ icon, title, subtitle, counts, variant }: FileCardProps) {
+export function FileCard({
+  icon,
+  title,
+  subtitle,
+  counts,
+  hasDiaryCount = true,
+  variant,
+}: FileCardProps) {
   const toStat = (count: number, singular: string, plural?: string) => ({
     value: formatNumber(count),
     label: pluralizeNoun(count, singular, plural),
@@ -31,7 +40,7 @@ export function FileCard({ icon, title, subtitle, counts, variant }: FileCardPro
     toStat(counts.tours, 'tour'),
     toStat(counts.places, 'place'),
     toStat(counts.waypoints, 'waypoint'),
-    toStat(counts.diary, 'entry', 'entries'),
+    ...(hasDiaryCount ? [toStat(counts.diary, 'entry', 'entries')] : []),
   ];
   const characterCount = stats.reduce((sum, { value }) => sum + value.length, 0);
   const fitsOneRow = characterCount * WINDOW_WIDTH_PER_CHARACTER <= useWindowDimensions().width;

@@ -7,6 +7,7 @@ import { formatDateRange } from '../format/dates';
 import { formatCount, formatDistance } from '../format/numbers';
 import { useSettingsStore } from '../stores/settingsStore';
 import { Card } from './Card';
+import { Icon } from './Icon';
 import { SymbolTile } from './IconTile';
 import { RouteSketch } from './RouteSketch';
 import { Text } from './Text';
@@ -19,6 +20,8 @@ interface TourRowProps {
     sketch: string;
   };
   onPress?: () => void;
+  /** If set, the row is a checkbox that `onPress` toggles. */
+  isChecked?: boolean;
   /** False under a heading that already names the year. */
   hasYear?: boolean;
   /** Replaces the plain name, for example with highlighted matches. It is never truncated. */
@@ -29,11 +32,28 @@ interface TourRowProps {
   children?: ReactNode;
 }
 
-export function TourRow({ tour, onPress, hasYear, titleContent, badge, children }: TourRowProps) {
+function CheckBadge({ isChecked }: { isChecked: boolean }) {
+  return (
+    <View style={[styles.check, isChecked && styles.checkOn]}>
+      {isChecked && <Icon name="check-bold" size={14} color={colors.onAccent} />}
+    </View>
+  );
+}
+
+export function TourRow(props: TourRowProps) {
+  const { tour, onPress, isChecked, hasYear, titleContent, badge, children } = props;
+  const color = isChecked === false ? colors.textSecondary : tour.color;
   const unit = useSettingsStore((settings) => settings.unit);
   const content = (
     <>
-      <SymbolTile symbol={tour.symbol} color={tour.color} />
+      <View>
+        <SymbolTile
+          symbol={tour.symbol}
+          color={color}
+          variant={isChecked === false ? 'tinted' : 'solid'}
+        />
+        {isChecked !== undefined && <CheckBadge isChecked={isChecked} />}
+      </View>
       <View style={styles.texts}>
         <Text variant="heading" numberOfLines={titleContent ? undefined : 2}>
           {titleContent ?? tour.name}
@@ -47,14 +67,22 @@ export function TourRow({ tour, onPress, hasYear, titleContent, badge, children 
         </Text>
         {badge}
       </View>
-      <RouteSketch sketch={tour.sketch} color={tour.color} />
+      <RouteSketch sketch={tour.sketch} color={color} />
     </>
   );
 
   return (
     <Card testID="tour-row" style={styles.card}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.summary}>
+        <Touchable
+          {...(isChecked !== undefined && {
+            role: 'checkbox',
+            'aria-checked': isChecked,
+            hasHaptic: true,
+          })}
+          onPress={() => onPress()}
+          style={styles.summary}
+        >
           {content}
         </Touchable>
       ) : (
@@ -69,5 +97,19 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   texts: { flex: 1, gap: 1 },
+  check: {
+    position: 'absolute',
+    top: -7,
+    left: -7,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.card,
+  },
+  checkOn: { borderColor: colors.card, backgroundColor: colors.primary },
   distance: { fontFamily: fonts.semiBold },
 });

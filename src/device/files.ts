@@ -22,8 +22,8 @@ export interface OutgoingFile {
 }
 
 export interface Files {
-  /** Resolves to null if the user cancels. */
-  pickFile(): Promise<IncomingFile | null>;
+  /** Resolves to an empty list if the user cancels. */
+  pickFiles(): Promise<IncomingFile[]>;
   openFile(uri: string): IncomingFile;
   /** Reports each file that another app hands over, including the one that launched the app. */
   subscribeToOpenedFiles(listener: (uri: string) => void): () => void;

@@ -8,14 +8,14 @@ export function buildIncomingFile(name: string, text: string): IncomingFile {
 export function createFakeFiles() {
   const listeners = new Set<(uri: string) => void>();
   const openedFilesByUri = new Map<string, IncomingFile>();
-  let pickedFile: IncomingFile | null = null;
+  let pickedFiles: IncomingFile[] = [];
 
   /** The files in the cache, as the chunks in which they were written. */
   const outgoingChunksByName = new Map<string, string[]>();
   const sharedFiles: { name: string; mimeType: string; text: string }[] = [];
 
   const files: Files = {
-    pickFile: async () => pickedFile,
+    pickFiles: async () => pickedFiles,
     openFile(uri) {
       const file = openedFilesByUri.get(uri);
       if (!file) throw new Error(`No file was opened under the URI ${uri}`);
@@ -40,8 +40,8 @@ export function createFakeFiles() {
     ...files,
     outgoingChunksByName,
     sharedFiles,
-    setPickedFile(file: IncomingFile | null) {
-      pickedFile = file;
+    setPickedFiles(...incomingFiles: IncomingFile[]) {
+      pickedFiles = incomingFiles;
     },
     openFromOtherApp(file: IncomingFile) {
       const uri = `file:///inbox/${openedFilesByUri.size}`;

@@ -42,10 +42,10 @@ test('deleteOutgoingFiles removes a shared file', async () => {
   expect(sharedFile.exists).toBe(false);
 });
 
-test('a cancelled picker gives null', async () => {
+test('a cancelled picker gives no files', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await phoneFiles.pickFile()).toBeNull();
+  expect(await phoneFiles.pickFiles()).toEqual([]);
 });
 
 test('a picked file has its original name, and its copy can be disposed of', async () => {
@@ -53,7 +53,7 @@ test('a picked file has its original name, and its copy can be disposed of', asy
   const assets = [{ uri: copy.uri, name: 'tours.json', lastModified: 0 }];
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
 
-  const file = await phoneFiles.pickFile();
+  const [file] = await phoneFiles.pickFiles();
   file?.dispose();
 
   expect([file?.name, file?.sizeBytes, copy.exists]).toEqual(['tours.json', 2, false]);

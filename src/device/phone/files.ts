@@ -32,11 +32,10 @@ function toIncomingFile(file: File, name: string, isCopy: boolean): IncomingFile
 }
 
 export const phoneFiles: Files = {
-  async pickFile() {
-    // No type filter: Android's providers label downloaded JSON as text, binary or nothing.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
-    const asset = assets?.[0];
-    return asset ? toIncomingFile(new File(asset.uri), asset.name, true) : null;
+  async pickFiles() {
+    // No type filter: Android's providers label downloaded JSON and GPX as text, binary or nothing.
+    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, multiple: true });
+    return (assets ?? []).map((asset) => toIncomingFile(new File(asset.uri), asset.name, true));
   },
 
   openFile(uri) {

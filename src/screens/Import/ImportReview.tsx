@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,16 +7,20 @@ import { FileCard } from '../../components/FileCard';
 import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import type { IconName } from '../../config/icons';
-import { spacing } from '../../config/theme';
+import { createId } from '../../device/createId';
 import { formatInstantDate } from '../../format/dates';
 import { formatCount } from '../../format/numbers';
+import { useDatabase } from '../../hooks/useDatabase';
+import { importAsNew, importByMerge } from '../../services/import/importRecords';
 import type { ImportSource } from '../../services/import/importSource';
+import type { ExportPreview } from '../../services/import/loadPreview';
+import type { TaskOptions } from '../../services/progress';
 import { describeMerge } from './describeMerge';
 import { ImportWarnings } from './ImportWarnings';
 import { ModeChoice, type ImportChoice } from './ModeChoice';
 import { PreviewTourRow } from './PreviewTourRow';
+import { reviewStyles } from './reviewStyles';
 import { useImportAction } from './useImportAction';
-import type { LoadedImport } from './useImportLoader';
 
 /** A longer list starts shortened, so that the choice below it is in view. */
 const MAX_FULL_LIST_LENGTH = 3;
@@ -28,13 +32,14 @@ const SOURCE_ICONS: Record<ImportSource['kind'], IconName> = {
   qr: 'qrcode',
 };
 
-interface ImportReviewProps extends LoadedImport {
+interface ImportReviewProps extends ExportPreview {
   onChooseAgain: () => void;
 }
 
 export function ImportReview({ source, preview, onChooseAgain }: ImportReviewProps) {
   const { tours } = preview;
-  const action = useImportAction(preview);
+  const database = useDatabase();
+  const action = useImportAction();
   const [isExpanded, setIsExpanded] = useState(false);
   // Merge makes no duplicates when changing phones; a friend's tour becomes a copy of one's own.
   const [choice, setChoice] = useState<ImportChoice>({
@@ -61,6 +66,14 @@ export function ImportReview({ source, preview, onChooseAgain }: ImportReviewPro
   const hasEffect =
     choice.mode === 'new' || describeMerge(preview.mergeCounts, choice.restoresDeleted) !== null;
 
+  const successMessage = `${choice.mode === 'new' ? 'Imported' : 'Merged'} ${tourCount}`;
+
+  async function writeTours(options: TaskOptions): Promise<string[]> {
+    if (choice.mode === 'new') return importAsNew(database, tours, { ...options, createId });
+    await importByMerge(database, preview, { ...options, restoresDeleted: choice.restoresDeleted });
+    return [];
+  }
+
   const footer = action.isRunning ? (
     <Progress label="Importing…" fraction={action.fraction} onCancel={action.cancel} />
   ) : (
@@ -69,7 +82,7 @@ export function ImportReview({ source, preview, onChooseAgain }: ImportReviewPro
       <Button
         label={hasEffect ? `Import ${tourCount}` : 'Already up to date'}
         isDisabled={!hasEffect}
-        onPress={() => void action.start(choice)}
+        onPress={() => void action.start(writeTours, successMessage)}
       />
     </>
   );
@@ -82,7 +95,7 @@ export function ImportReview({ source, preview, onChooseAgain }: ImportReviewPro
         renderItem={({ item }) => <PreviewTourRow records={item} />}
         windowSize={5}
         maxToRenderPerBatch={5}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={reviewStyles.content}
         ListHeaderComponent={
           <FileCard
             icon={SOURCE_ICONS[source.kind]}
@@ -92,7 +105,7 @@ export function ImportReview({ source, preview, onChooseAgain }: ImportReviewPro
           />
         }
         ListFooterComponent={
-          <View style={action.isRunning && styles.locked}>
+          <View style={action.isRunning && reviewStyles.locked}>
             {isCollapsible && (
               <Button
                 label={isExpanded ? 'Show fewer' : `Show all ${tourCount}`}
@@ -108,13 +121,3 @@ export function ImportReview({ source, preview, onChooseAgain }: ImportReviewPro
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
-  locked: { pointerEvents: 'none' },
-});

@@ -18,7 +18,7 @@ const payload = createQrShare(records)?.payload ?? '';
 
 async function pickFile(text: string, storedRecords: Partial<RecordSet> = {}) {
   const files = createFakeFiles();
-  files.setPickedFile(buildIncomingFile('tours.json', text));
+  files.setPickedFiles(buildIncomingFile('tours.json', text));
   const app = await renderApp({ route: 'Import', records: storedRecords, device: { files } });
   await pressControl(/Choose a file/);
   return app;
@@ -96,7 +96,7 @@ test('Cancel while reading returns to the sources', async () => {
   const file = buildIncomingFile('tours.json', fileText);
   let finishReading = () => {};
   const reading = new Promise<void>((resolve) => (finishReading = resolve));
-  files.setPickedFile({ ...file, readBytes: () => reading.then(file.readBytes) });
+  files.setPickedFiles({ ...file, readBytes: () => reading.then(file.readBytes) });
   await renderApp({ route: 'Import', device: { files } });
   await pressControl(/Choose a file/);
 

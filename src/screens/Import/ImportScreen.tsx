@@ -9,6 +9,7 @@ import {
   createPastedSource,
   type ImportSource,
 } from '../../services/import/importSource';
+import { GpxReview } from './GpxReview';
 import { ImportReview } from './ImportReview';
 import { ReadingState } from './ReadingState';
 import { ScanView } from './ScanView';
@@ -25,24 +26,22 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   usePreventRemove(isScanning, () => setIsScanning(false));
 
   const loadOpenedFile = useEffectEvent((uri: string) =>
-    loader.load(async () => createFileSource(files.openFile(uri))),
+    loader.load(async () => [createFileSource(files.openFile(uri))]),
   );
   useEffect(() => {
     if (fileUri) void loadOpenedFile(fileUri);
   }, [fileUri]);
 
-  function loadPickedFile(): void {
-    void loader.load(async () => {
-      const file = await files.pickFile();
-      return file && createFileSource(file);
-    });
+  function loadPickedFiles(): void {
+    void loader.load(async () => (await files.pickFiles()).map(createFileSource));
   }
 
   function loadScannedCode(source: ImportSource): void {
     setIsScanning(false);
-    void loader.load(async () => source);
+    void loader.load(async () => [source]);
   }
 
+  if (loader.loaded?.format === 'gpx') return <GpxReview preview={loader.loaded} />;
   if (loader.loaded) return <ImportReview {...loader.loaded} onChooseAgain={loader.reset} />;
 
   if (isScanning) {
@@ -64,8 +63,8 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
             loader.reset();
             setIsScanning(true);
           }}
-          onPickFile={loadPickedFile}
-          onPaste={(text) => void loader.load(async () => createPastedSource(text))}
+          onPickFile={loadPickedFiles}
+          onPaste={(text) => void loader.load(async () => [createPastedSource(text)])}
         />
       )}
     </Screen>

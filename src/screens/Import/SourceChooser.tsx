@@ -26,7 +26,7 @@ function Introduction() {
         Bring tours in
       </Text>
       <Text color={colors.textSecondary} align="center" style={styles.message}>
-        From a friend, another phone or a backup. You’ll see a preview first.
+        From a friend, a backup or your GPS app. You’ll see a preview first.
       </Text>
     </View>
   );
@@ -61,7 +61,7 @@ export function SourceChooser({ errorMessage, onScan, onPickFile, onPaste }: Sou
         <ListRow
           icon="file-document-outline"
           title="Choose a file"
-          subtitle="A JSON export, new or old"
+          subtitle="A Wendlog export, or GPX tracks"
           onPress={onPickFile}
         />
       </Card>

@@ -4,30 +4,25 @@ import { playHaptic } from '../../components/haptics';
 import { createId } from '../../device/createId';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useLongTask, type LongTask } from '../../hooks/useLongTask';
-import { ImportError } from '../../services/import/ImportError';
-import type { ImportPreview } from '../../services/import/importPreview';
-import { loadImportPreview, type ImportSource } from '../../services/import/importSource';
+import { describeReadError } from '../../services/import/ImportError';
+import type { ImportSource } from '../../services/import/importSource';
+import {
+  loadPreview,
+  type ExportPreview,
+  type GpxPreview,
+} from '../../services/import/loadPreview';
 
-export interface LoadedImport {
-  source: Pick<ImportSource, 'kind' | 'title'>;
-  preview: ImportPreview;
-}
+type LoadedImport = ExportPreview | GpxPreview;
 
 interface ImportLoader extends Omit<LongTask, 'run'> {
-  /** `getSource` resolves to null if the user cancels the picker. Never rejects. */
-  load(getSource: () => Promise<ImportSource | null>): Promise<void>;
+  /** `getSources` resolves to an empty list if the user cancels the picker. Never rejects. */
+  load(getSources: () => Promise<ImportSource[]>): Promise<void>;
   loaded: LoadedImport | null;
   errorMessage: string | null;
   reset(): void;
 }
 
-function describeError(error: unknown): string {
-  if (error instanceof ImportError) return error.message;
-  console.warn('Reading an import failed', error);
-  return 'The file couldn’t be read. If it is stored online, download it first, then try again.';
-}
-
-/** Reads and checks a source, and builds its preview. It writes nothing. */
+/** Reads and checks sources, and builds their preview. It writes nothing. */
 export function useImportLoader(): ImportLoader {
   const database = useDatabase();
   const { run, ...task } = useLongTask();
@@ -39,17 +34,16 @@ export function useImportLoader(): ImportLoader {
     setErrorMessage(null);
   }
 
-  async function load(getSource: () => Promise<ImportSource | null>): Promise<void> {
+  async function load(getSources: () => Promise<ImportSource[]>): Promise<void> {
     const result = await run(async (options) => {
-      const source = await getSource();
-      if (!source) return;
+      const sources = await getSources();
+      if (sources.length === 0) return;
       reset();
-      const preview = await loadImportPreview(database, source, { ...options, createId });
-      setLoaded({ source: { kind: source.kind, title: source.title }, preview });
+      setLoaded(await loadPreview(database, sources, { ...options, createId }));
     });
     if (result.status !== 'failed') return;
     playHaptic('error');
-    setErrorMessage(describeError(result.error));
+    setErrorMessage(describeReadError(result.error));
   }
 
   return { ...task, load, loaded, errorMessage, reset };

@@ -18,10 +18,21 @@ import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { FileShare } from './FileShare';
 import { QrShare } from './QrShare';
 
-type ShareMode = 'qr' | 'file';
+export type ShareMode = 'qr' | 'file' | 'gpx';
 
 const QR_SUBTITLE = 'On the other phone, open Import and scan.';
-const FILE_SUBTITLE = 'Whoever opens the file gets their own copy.';
+const FILE_TEXTS = {
+  json: {
+    subtitle: 'Whoever opens the file gets their own copy.',
+    button: 'Share as file',
+    content: 'the route, dates and tags',
+  },
+  gpx: {
+    subtitle: 'For a GPS device, or a hiking or cycling app.',
+    button: 'Share as GPX',
+    content: 'the route, places and times',
+  },
+};
 
 interface ShareTourSheetProps {
   tourId: string;
@@ -51,13 +62,17 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
     [mode, records],
   );
   const showsCode = mode === 'qr' && (isPending || qrShare !== null);
-  const task = useExportTask(async (options) => records && exportTour(files, records, options));
+  const format = mode === 'gpx' ? 'gpx' : 'json';
+  const texts = FILE_TEXTS[format];
+  const task = useExportTask(
+    async (options) => records && exportTour(files, records, { ...options, format }),
+  );
 
   // A short export opens the share sheet before it has any progress to report.
   const footer =
     task.fraction === undefined ? (
       <Button
-        label="Share as file"
+        label={texts.button}
         icon="export-variant"
         variant={showsCode ? 'secondary' : 'primary'}
         isDisabled={!records}
@@ -73,7 +88,7 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       isOpen
       onClose={onClose}
       title="Share this tour"
-      subtitle={showsCode ? QR_SUBTITLE : FILE_SUBTITLE}
+      subtitle={showsCode ? QR_SUBTITLE : texts.subtitle}
       footer={
         <>
           {task.errorMessage && <Notice tone="danger" message={task.errorMessage} />}
@@ -86,15 +101,11 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
         <ErrorState isCompact title="Couldn’t load this tour" onRetry={() => void refetch()} />
       )}
       {records && mode === 'qr' && <QrShare records={records} share={qrShare} />}
-      {records && mode === 'file' && <FileShare records={records} />}
+      {records && mode !== 'qr' && <FileShare records={records} format={format} />}
       <SwitchRow
         icon="notebook-outline"
         title="Include diary and notes"
-        subtitle={
-          includesDiary
-            ? 'Sent with the route, dates and tags'
-            : 'Only the route, dates and tags are sent'
-        }
+        subtitle={includesDiary ? `Sent with ${texts.content}` : `Only ${texts.content} are sent`}
         isOn={includesDiary}
         onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
       />

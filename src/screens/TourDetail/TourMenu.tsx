@@ -9,15 +9,16 @@ import type { Tour } from '../../domain/records';
 import { formatDateRange } from '../../format/dates';
 import { useDeleteTour } from '../../hooks/useDeleteTour';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { ShareTourSheet } from '../Share/ShareTourSheet';
+import { ShareTourSheet, type ShareMode } from '../Share/ShareTourSheet';
 
 export function TourMenu({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }) {
   const navigation = useNavigation();
   const deleteTour = useDeleteTour();
   const mapStyle = useSettingsStore((settings) => settings.mapStyle);
-  const [openSheet, setOpenSheet] = useState<'menu' | 'mapStyle' | 'qr' | 'file' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'mapStyle' | ShareMode | null>(null);
   const closeSheet = () => setOpenSheet(null);
   const tourId = tour.id;
+  const noRouteHint = hasRoute ? undefined : 'Add a place or record a path first';
 
   const actions: SheetAction[] = [
     {
@@ -28,8 +29,15 @@ export function TourMenu({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }) 
     { title: 'Share by QR', icon: 'qrcode', onPress: () => setOpenSheet('qr') },
     { title: 'Export as file', icon: 'tray-arrow-up', onPress: () => setOpenSheet('file') },
     {
+      title: 'Export as GPX',
+      subtitle: noRouteHint,
+      icon: 'map-marker-path',
+      isDisabled: !hasRoute,
+      onPress: () => setOpenSheet('gpx'),
+    },
+    {
       title: 'Correct the path',
-      subtitle: hasRoute ? undefined : 'Add a place or record a path first',
+      subtitle: noRouteHint,
       icon: 'vector-polyline-edit',
       isDisabled: !hasRoute,
       onPress: () => navigation.navigate('PathEdit', { tourId }),
@@ -66,7 +74,7 @@ export function TourMenu({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }) 
       <MapStyleSheet isOpen={openSheet === 'mapStyle'} onClose={closeSheet} />
       <ShareTourSheet
         tourId={tourId}
-        mode={openSheet === 'qr' || openSheet === 'file' ? openSheet : null}
+        mode={openSheet === 'menu' || openSheet === 'mapStyle' ? null : openSheet}
         onClose={closeSheet}
       />
     </>

@@ -27,3 +27,10 @@ function describeValue(value: unknown): string {
 export function createValueError(path: string, value: unknown, rule: string): ImportError {
   return new ImportError(`${path} is ${describeValue(value)}. ${rule}`, path);
 }
+
+/** Returns the cause of a failed read in words meant for the user. */
+export function describeReadError(error: unknown): string {
+  if (error instanceof ImportError) return error.message;
+  console.warn('Reading an import failed', error);
+  return 'The file couldn’t be read. If it is stored online, download it first, then try again.';
+}

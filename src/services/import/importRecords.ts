@@ -55,6 +55,21 @@ export function importAsNew(
   });
 }
 
+/** Adds tours whose ids are new already, as those built from GPX are, and returns their ids. */
+export function importNewTours(
+  database: Database,
+  tours: readonly TourRecords[],
+  options: TaskOptions,
+): Promise<string[]> {
+  return runBulkTransaction(database, async (transaction) => {
+    const checkpoint = createCheckpoint(sumCounts(countTourRecords(tours)), options);
+    for (const records of joinTours(tours)) {
+      await storeChanges(transaction, records, sumCounts(countRecords(records)), checkpoint);
+    }
+    return tours.map((records) => records.tours[0].id);
+  });
+}
+
 /** Merges by id in one transaction. It compares afresh, since a sync may follow the preview. */
 export function importByMerge(
   database: Database,

@@ -15,14 +15,6 @@ test('a file over the limit is refused before it is read', async () => {
   expect(readBytes).not.toHaveBeenCalled();
 });
 
-test('the copy of a file is disposed of once it is read', async () => {
-  const file = { ...buildIncomingFile('a.json', JSON_TEXT), dispose: jest.fn() };
-
-  await createFileSource(file).readBytes();
-
-  expect(file.dispose).toHaveBeenCalledTimes(1);
-});
-
 test.each([
   ['JSON', `\n${JSON_TEXT} `, 'text'],
   ['JSON in a code fence', `\`\`\`json\n${JSON_TEXT}\n\`\`\``, 'text'],

@@ -1,15 +1,9 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
-import type { Connection } from '../../db/database';
 import type { IncomingFile } from '../../device/files';
-import type { ExportFile } from '../../domain/records';
-import { getPhaseOptions, type TaskOptions } from '../progress';
 import { decodeQrPayload } from '../qrPayload';
 import { ImportError } from './ImportError';
-import { previewImport, type ImportPreview } from './importPreview';
-import { checkFileSize, parseImportFile } from './parseImportFile';
-
-const PARSE_SHARE = 0.8;
+import { checkFileSize } from './parseImportFile';
 
 /** Messengers put these around text that was sent as code. */
 const CODE_FENCES = /^```(json)?|```$/g;
@@ -20,6 +14,8 @@ export interface ImportSource {
   title: string;
   /** Called once. */
   readBytes(): Promise<Uint8Array>;
+  /** Called once, whether or not the source was read. */
+  dispose?(): void;
 }
 
 export function createFileSource(file: IncomingFile): ImportSource {
@@ -27,13 +23,10 @@ export function createFileSource(file: IncomingFile): ImportSource {
     kind: 'file',
     title: file.name,
     async readBytes() {
-      try {
-        checkFileSize(file.sizeBytes);
-        return await file.readBytes();
-      } finally {
-        file.dispose();
-      }
+      checkFileSize(file.sizeBytes);
+      return file.readBytes();
     },
+    dispose: () => file.dispose(),
   };
 }
 
@@ -57,21 +50,4 @@ export function createPastedSource(pastedText: string): ImportSource {
       },
     }
   );
-}
-
-type LoadOptions = TaskOptions & { createId: () => string };
-
-/** A function of its own, so that the bytes are released before the preview is built. */
-async function parseSource(source: ImportSource, options: LoadOptions): Promise<ExportFile> {
-  return parseImportFile(await source.readBytes(), options);
-}
-
-export async function loadImportPreview(
-  connection: Connection,
-  source: ImportSource,
-  options: LoadOptions,
-): Promise<ImportPreview> {
-  const parseOptions = { ...options, ...getPhaseOptions(options, 0, PARSE_SHARE) };
-  const file = await parseSource(source, parseOptions);
-  return previewImport(connection, file, getPhaseOptions(options, PARSE_SHARE, 1));
 }

@@ -1,17 +1,13 @@
 import { MAX_FILE_BYTES } from '../../domain/exportFormat';
 import type { ExportFile } from '../../domain/records';
-import type { TaskOptions } from '../progress';
 import { yieldToEventLoop } from '../yieldToEventLoop';
+import { parseGpxFile, type GpxFile, type ParseOptions } from './gpx/parseGpxFile';
+import { isXml } from './gpx/xmlEncoding';
 import { ImportError } from './ImportError';
 import { parseExportFile } from './parseExportFile';
 import { readJson } from './readJson';
 
 const BYTES_PER_MB = 1_000_000;
-
-interface ParseOptions extends TaskOptions {
-  /** Supplies the ids for a format that has none. An ExportFile keeps its own. */
-  createId: () => string;
-}
 
 export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_FILE_BYTES) return;
@@ -21,12 +17,17 @@ export function checkFileSize(sizeBytes: number): void {
   );
 }
 
+export function isGpxFile(file: ExportFile): file is GpxFile {
+  return 'gapDistanceMByTourId' in file;
+}
+
 /** Returns the file's records in the stored form, or rejects with an ImportError. */
 export async function parseImportFile(
   bytes: Uint8Array,
   options: ParseOptions,
-): Promise<ExportFile> {
+): Promise<ExportFile | GpxFile> {
   checkFileSize(bytes.length);
+  if (isXml(bytes)) return parseGpxFile(bytes, options);
   const json = readJson(bytes);
   // Parsing is the one step that cannot be divided, so nothing is added to it.
   await yieldToEventLoop();

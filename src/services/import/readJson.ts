@@ -10,14 +10,15 @@ function decodeText(bytes: Uint8Array): string {
     return decoder.decode(bytes, { stream: true });
   } catch {
     throw new ImportError(
-      'This file isn’t UTF-8 text. Choose a .json file exported from Wendlog, or save it again as UTF-8.',
+      'This file isn’t UTF-8 text. Choose a Wendlog export or an unzipped .gpx file, or save it again as UTF-8.',
     );
   }
 }
 
 function describeSyntaxError(text: string): string {
   if (text === '') return 'This file is empty.';
-  if (!text.startsWith('{')) return 'This isn’t JSON. Choose a .json file exported from Wendlog.';
+  if (!text.startsWith('{'))
+    return 'This isn’t JSON or GPX. Choose a Wendlog export or a .gpx file.';
   return text.endsWith('}')
     ? 'This file is damaged or incomplete: it isn’t valid JSON. Export or download it again.'
     : 'This file is incomplete: it ends in the middle of its JSON. Export or download it again.';
