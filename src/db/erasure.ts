@@ -1,5 +1,6 @@
 import { COLLECTIONS, type Collection, type Instant } from '../domain/records';
 import type { Connection, Transaction } from './database';
+import { updateSyncState } from './syncState';
 import { getRouteTopic, LOGBOOK_TOPIC, OUTBOX_TOPIC } from './topics';
 
 /** Device-only tables that hold the user's text or data derived from it, and that no restore needs. */
@@ -31,20 +32,29 @@ export async function eraseLogbook(transaction: Transaction): Promise<void> {
   const tables = [
     ...[...COLLECTIONS].reverse(),
     'outbox',
+    'remote_deletions',
     'stale_tours',
     'tour_summaries',
     'tour_lines',
   ];
   for (const table of tables) await transaction.run(`DELETE FROM ${table}`);
   await eraseDraftsAndCaches(transaction);
+  await updateSyncState(transaction, { isAccountDeleted: false });
   transaction.markChanged(LOGBOOK_TOPIC);
   transaction.markChanged(OUTBOX_TOPIC);
 }
 
-/** Erased rows stay readable in free pages and in the log until this runs, outside a transaction. */
+/**
+ * Erased rows stay readable in free pages and in the log until this runs, outside a transaction.
+ * It never rejects: the erasure is committed, and must not be reported as failed.
+ */
 export async function compactDatabase(connection: Connection): Promise<void> {
-  await connection.run('VACUUM');
-  await connection.getAll('PRAGMA wal_checkpoint(TRUNCATE)');
+  try {
+    await connection.run('VACUUM');
+    await connection.getAll('PRAGMA wal_checkpoint(TRUNCATE)');
+  } catch (error) {
+    console.warn('compactDatabase failed.', error);
+  }
 }
 
 /** Lists the records that were deleted before `cutoff`, and the children of those. */

@@ -1,4 +1,4 @@
-import type { Instant } from '../domain/records';
+import { COLLECTIONS, type Instant } from '../domain/records';
 import type { Connection } from './database';
 
 export interface SyncState {
@@ -7,6 +7,8 @@ export interface SyncState {
   email: string | null;
   /** True on the first launch and after a 401, until the user signs in or declines. */
   isSignInDue: boolean;
+  /** True while the local records are those of an account that this device has deleted. */
+  isAccountDeleted: boolean;
   /** The `since` of the next pull. Null requests everything. */
   cursor: string | null;
   /** `cursor` as it was when the device last held every change. */
@@ -20,6 +22,7 @@ const COLUMNS: Record<keyof SyncState, string> = {
   userId: 'user_id',
   email: 'email',
   isSignInDue: 'is_sign_in_due',
+  isAccountDeleted: 'is_account_deleted',
   cursor: 'cursor',
   completedCursor: 'completed_cursor',
   purgedThrough: 'purged_through',
@@ -30,7 +33,11 @@ export async function getSyncState(connection: Connection): Promise<SyncState> {
   const columns = Object.entries(COLUMNS).map(([field, column]) => `${column} AS ${field}`);
   const [row] = await connection.getAll<SyncState>(`SELECT ${columns.join()} FROM sync_state`);
   if (!row) throw new Error('Table sync_state has no row');
-  return { ...row, isSignInDue: Boolean(row.isSignInDue) };
+  return {
+    ...row,
+    isSignInDue: Boolean(row.isSignInDue),
+    isAccountDeleted: Boolean(row.isAccountDeleted),
+  };
 }
 
 export async function updateSyncState(
@@ -49,7 +56,8 @@ export async function hasEverSynced(connection: Connection): Promise<boolean> {
   return (await getSyncState(connection)).userId !== null;
 }
 
-/** Counts deleted tours too, which can still be restored. */
-export async function hasStoredTours(connection: Connection): Promise<boolean> {
-  return (await connection.getAll('SELECT 1 FROM tours LIMIT 1')).length > 0;
+/** Counts tombstones too, and children whose tour an interrupted pull has not delivered. */
+export async function hasStoredRecords(connection: Connection): Promise<boolean> {
+  const queries = COLLECTIONS.map((collection) => `SELECT 1 FROM ${collection}`);
+  return (await connection.getAll(`${queries.join(' UNION ALL ')} LIMIT 1`)).length > 0;
 }

@@ -11,6 +11,7 @@ import { getRetentionCutoff } from '../domain/retention';
 import { deleteAllData, purgeExpiredRecords } from './cleanup';
 import { applyPatches } from './edits';
 import { exportLogbook } from './export/exportLogbook';
+import { detachAccount } from './sync/account';
 
 const { tour, start, end, tourEntry, placeEntry, records } = buildTourFixture();
 
@@ -27,6 +28,24 @@ async function createSyncedDatabase(logbook: RecordSet) {
 describe('deleteAllData', () => {
   test('leaves a device that has never synced as it was installed', async () => {
     const database = await createTestDatabase({ ...records, places: [start, tombstone(end, 1)] });
+
+    await deleteAllData(database, createFakeFiles());
+
+    expect(await dumpTables(database)).toEqual(await dumpTables(await createTestDatabase()));
+  });
+
+  test('leaves no free page that holds the erased records', async () => {
+    const database = await createTestDatabase({ tours: [{ ...tour, notes: 'x'.repeat(50_000) }] });
+
+    await deleteAllData(database, createFakeFiles());
+
+    expect(await database.getAll('PRAGMA freelist_count')).toEqual([{ freelist_count: 0 }]);
+  });
+
+  test('leaves no trace of a deleted account', async () => {
+    const database = await createSyncedDatabase(records);
+    await database.run(`INSERT INTO remote_deletions VALUES ('tours', ?)`, [tour.id]);
+    await detachAccount(database);
 
     await deleteAllData(database, createFakeFiles());
 

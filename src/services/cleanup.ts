@@ -31,8 +31,7 @@ export async function deleteAllData(
     const tourIds = await listLiveTourIds(transaction);
     return patchRecords(transaction, { tours: tourIds.map((id) => ({ id, deleted: true })) });
   });
-  // The deletion is committed, so a failure here must not be reported as a failed deletion.
-  if (!undoPatches) await compactDatabase(database).catch(console.warn);
+  if (!undoPatches) await compactDatabase(database);
   return undoPatches;
 }
 

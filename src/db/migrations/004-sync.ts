@@ -12,6 +12,7 @@ CREATE TABLE sync_state (
   user_id TEXT,
   email TEXT,
   is_sign_in_due INTEGER NOT NULL DEFAULT 1,
+  is_account_deleted INTEGER NOT NULL DEFAULT 0,
   cursor TEXT,
   completed_cursor TEXT,
   purged_through TEXT,

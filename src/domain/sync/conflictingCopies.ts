@@ -1,7 +1,8 @@
 import { splitIntoBatches } from '../batches';
-import type { DiaryEntry, LogRecord } from '../records';
+import type { CalendarDate, DiaryEntry, LogRecord } from '../records';
 import { LIMITS } from '../schemas';
 import { countCodePoints } from '../text';
+import { getTimeZone, toLocalDateTime } from '../timeZone';
 
 const HEADING = 'Conflicting copy';
 const MAX_HEADING_LENGTH = `${HEADING} (99 of 99)\n\n`.length;
@@ -15,6 +16,15 @@ function splitWithHeadings(text: string): string[] {
   );
 }
 
+/** Returns the day of the tour's start or the place's arrival, else of the last change. */
+function getEntryDate(source: LogRecord): CalendarDate {
+  if ('startDate' in source && source.startDate) return source.startDate;
+  if ('arrivedAt' in source && source.arrivedAt) {
+    return toLocalDateTime(source.arrivedAt, getTimeZone(source)).date;
+  }
+  return source.updatedAt.slice(0, 'YYYY-MM-DD'.length);
+}
+
 function getEntryFields(
   source: LogRecord,
 ): Pick<DiaryEntry, 'tourId' | 'placeId' | 'date' | 'deleted'> {
@@ -23,11 +33,10 @@ function getEntryFields(
     return { tourId, placeId, date, deleted };
   }
   const isTour = 'startDate' in source;
-  const start = isTour ? source.startDate : 'arrivedAt' in source ? source.arrivedAt : null;
   return {
     tourId: isTour ? source.id : null,
     placeId: isTour ? null : source.id,
-    date: (start ?? source.updatedAt).slice(0, 'YYYY-MM-DD'.length),
+    date: getEntryDate(source),
     deleted: false,
   };
 }

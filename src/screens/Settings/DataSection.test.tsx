@@ -60,5 +60,7 @@ test('the dialog offers an export first', async () => {
 test('on a synced device the dialog names the other devices and the server', async () => {
   await openDeleteDialog('user-1');
 
-  expect(screen.getByText(/other devices.*server keeps them for 90 days/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/other devices.*Recently deleted for 90 days.*server keeps them/),
+  ).toBeOnTheScreen();
 });

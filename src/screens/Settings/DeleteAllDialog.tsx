@@ -22,7 +22,7 @@ const CONFIRMATION_WORD = 'DELETE';
 
 const LOCAL_MESSAGE =
   'Every tour, place and diary entry is erased from this phone, including those in Recently deleted. This can’t be undone.';
-const SYNCED_MESSAGE = `Every tour, place and diary entry is deleted here and on your account’s other devices. The server keeps them for ${RETENTION_DAYS} days, unless you delete your account.`;
+const SYNCED_MESSAGE = `Every tour, place and diary entry is deleted here and on your account’s other devices. They stay in Recently deleted for ${RETENTION_DAYS} days, and the server keeps them as long, unless you delete your account.`;
 
 interface DeleteAllDialogProps {
   canExport: boolean;

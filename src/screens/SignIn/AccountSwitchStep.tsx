@@ -16,19 +16,19 @@ interface AccountSwitchStepProps {
   onChoose: (choice: LocalDataChoice) => void;
 }
 
+function describeRemoval(isAccountDeleted: boolean, unsentCount: number): string {
+  if (isAccountDeleted) return 'The deleted account has no copy, so they will be lost.';
+  if (unsentCount === 0) return 'They stay in the other account, unless you deleted it.';
+  return `${formatCount(unsentCount, 'change was', 'changes were')} never synced and will be lost.`;
+}
+
 export function AccountSwitchStep(props: AccountSwitchStepProps) {
   const { email, previousAccount, isPending, onChoose } = props;
-  const { unsentCount } = previousAccount;
   const [choice, setChoice] = useState<LocalDataChoice | null>(null);
   // A new user id under the same address means that the account was deleted and created again.
-  const isRecreated = previousAccount.email === email;
+  const otherEmail = previousAccount.email === email ? null : previousAccount.email;
 
-  const unsentWarning = `${formatCount(unsentCount, 'change was', 'changes were')} never synced and will be lost.`;
-  const removalDescription = isRecreated
-    ? 'The deleted account has no copy, so they will be lost.'
-    : unsentCount > 0
-      ? unsentWarning
-      : 'They stay in the other account, unless you deleted it.';
+  const removalDescription = describeRemoval(otherEmail === null, previousAccount.unsentCount);
 
   async function handleContinue() {
     if (choice === 'add') return onChoose(choice);
@@ -44,8 +44,8 @@ export function AccountSwitchStep(props: AccountSwitchStepProps) {
   return (
     <>
       <StepHeading title="Bring your tours along?">
-        The tours on this phone belong to {isRecreated && 'a deleted account of '}
-        <EmailText email={previousAccount.email} />.
+        The tours on this phone belong to{' '}
+        {otherEmail === null ? 'a deleted account' : <EmailText email={otherEmail} />}.
       </StepHeading>
       <View role="radiogroup" aria-label="The tours on this phone" style={styles.choices}>
         <RadioCard

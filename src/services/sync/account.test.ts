@@ -1,7 +1,8 @@
 import { createTestDatabase } from '../../../test/database';
 import { buildPlace, buildTour } from '../../../test/factories';
-import { TEST_EMAIL } from '../../../test/fakes/syncServer';
-import { createSyncedPair } from '../../../test/sync/device';
+import { createFakeSyncServer, TEST_EMAIL } from '../../../test/fakes/syncServer';
+import { createDevice, createSyncedPair } from '../../../test/sync/device';
+import { storeRemoteRecords } from '../../db/recordWriter';
 import { hasEverSynced } from '../../db/syncState';
 import { detachAccount, findPreviousAccount } from './account';
 
@@ -18,6 +19,20 @@ describe('findPreviousAccount', () => {
       email: TEST_EMAIL,
       unsentCount: 1,
     });
+  });
+
+  test('names the other account when a first sync has delivered only children', async () => {
+    const { database } = await createDevice(createFakeSyncServer());
+    await database.runTransaction((transaction) =>
+      storeRemoteRecords(transaction, { places: logbook.places }),
+    );
+    expect(await findPreviousAccount(database, 'other-user')).toMatchObject({ email: TEST_EMAIL });
+  });
+
+  test('returns an account without an address once this device has deleted it', async () => {
+    const { first } = await createSyncedPair(logbook);
+    await detachAccount(first.database);
+    expect(await findPreviousAccount(first.database, 'other-user')).toMatchObject({ email: null });
   });
 
   test('returns null for the same account', async () => {
@@ -51,6 +66,12 @@ describe('signing in to another account', () => {
     expect(server.requests).toEqual([{ method: 'pull', body: null }]);
     expect(await first.read()).toMatchObject({ tours: [], places: [] });
   });
+
+  test('with "remove" leaves no free page that holds the records', async () => {
+    const { first } = await createSyncedPair({ tours: [{ ...tour, notes: 'x'.repeat(50_000) }] });
+    await first.signIn(OTHER_EMAIL, 'remove');
+    expect(await first.database.getAll('PRAGMA freelist_count')).toEqual([{ freelist_count: 0 }]);
+  });
 });
 
 describe('after the account is deleted', () => {
@@ -58,6 +79,13 @@ describe('after the account is deleted', () => {
     const { first } = await createSyncedPair(logbook);
     await detachAccount(first.database);
     expect(await hasEverSynced(first.database)).toBe(false);
+  });
+
+  test('signing in with "remove" erases the records', async () => {
+    const { first } = await createSyncedPair(logbook);
+    await detachAccount(first.database);
+    await first.signIn(OTHER_EMAIL, 'remove');
+    expect(await first.read()).toMatchObject({ tours: [], places: [] });
   });
 
   test('the account created again under that address receives every record', async () => {

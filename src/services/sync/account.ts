@@ -1,10 +1,15 @@
 import type { Database, Transaction } from '../../db/database';
-import { eraseLogbook } from '../../db/erasure';
+import { compactDatabase, eraseLogbook } from '../../db/erasure';
 import { beginFullPull, unmarkAllRecords } from '../../db/fullPull';
 import { requeueRecords } from '../../db/outbox';
 import { countOutboxRecords } from '../../db/outboxFailures';
 import { deletePendingPush } from '../../db/pendingPush';
-import { getSyncState, hasStoredTours, updateSyncState } from '../../db/syncState';
+import {
+  getSyncState,
+  hasStoredRecords,
+  updateSyncState,
+  type SyncState,
+} from '../../db/syncState';
 import { COLLECTIONS } from '../../domain/records';
 import { runWithSyncLock } from './syncLock';
 
@@ -17,8 +22,13 @@ export interface Account {
 export type LocalDataChoice = 'add' | 'remove';
 
 export interface PreviousAccount {
-  email: string;
+  /** Null if this device has deleted the account. */
+  email: string | null;
   unsentCount: number;
+}
+
+function belongsToOtherAccount(state: SyncState, userId: string): boolean {
+  return state.userId === null ? state.isAccountDeleted : state.userId !== userId;
 }
 
 /** Returns the account, other than `userId`, whose records this device holds. */
@@ -27,10 +37,9 @@ export async function findPreviousAccount(
   userId: string,
 ): Promise<PreviousAccount | null> {
   const state = await getSyncState(database);
-  if (state.userId === null || state.userId === userId) return null;
-  if (!(await hasStoredTours(database))) return null;
+  if (!belongsToOtherAccount(state, userId) || !(await hasStoredRecords(database))) return null;
   const { pendingCount, failedCount } = await countOutboxRecords(database);
-  return { email: state.email ?? '', unsentCount: pendingCount + failedCount };
+  return { email: state.email, unsentCount: pendingCount + failedCount };
 }
 
 async function resetSyncState(transaction: Transaction, choice: LocalDataChoice): Promise<void> {
@@ -57,19 +66,27 @@ export function attachAccount(
   account: Account,
   choice: LocalDataChoice,
 ): Promise<void> {
-  return runWithSyncLock(database, () =>
-    database.runTransaction(async (transaction) => {
-      const { userId } = await getSyncState(transaction);
-      if (userId !== null && userId !== account.userId) await resetSyncState(transaction, choice);
+  return runWithSyncLock(database, async () => {
+    await database.runTransaction(async (transaction) => {
+      const state = await getSyncState(transaction);
+      if (belongsToOtherAccount(state, account.userId)) await resetSyncState(transaction, choice);
       await beginFullPull(transaction);
-      await updateSyncState(transaction, { ...account, isSignInDue: false });
-    }),
-  );
+      await updateSyncState(transaction, {
+        ...account,
+        isSignInDue: false,
+        isAccountDeleted: false,
+      });
+    });
+    if (choice === 'remove') await compactDatabase(database);
+  });
 }
 
-/** Leaves the local records as on a device that has never synced. */
+/** Forgets the deleted account. The next sign-in still asks before it uploads the records. */
 export function detachAccount(database: Database): Promise<void> {
   return runWithSyncLock(database, () =>
-    database.runTransaction((transaction) => resetSyncState(transaction, 'add')),
+    database.runTransaction(async (transaction) => {
+      await resetSyncState(transaction, 'add');
+      await updateSyncState(transaction, { isAccountDeleted: true });
+    }),
   );
 }

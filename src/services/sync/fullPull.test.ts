@@ -118,6 +118,19 @@ describe('after the server is restored from a backup', () => {
     expectRecovered(server);
   });
 
+  test('an earlier text does not bring back a diary entry whose delete is pending', async () => {
+    const { server, first } = await createSyncedPair(logbook);
+    const restoreBackup = server.createBackup();
+    await first.edit({ diary: [{ id: entry.id, text: 'Rewritten.' }] });
+    await first.sync();
+    await first.edit({ diary: [{ id: entry.id, deleted: true }] });
+    restoreBackup();
+
+    await first.sync();
+
+    expect(server.getRecords().diary.filter(({ deleted }) => !deleted)).toEqual([]);
+  });
+
   test('signing in again uploads what was lost, even if the server has moved on', async () => {
     const { server, first, second } = await loseRecentChanges(await createSyncedPair(logbook));
     server.advanceDays(1);

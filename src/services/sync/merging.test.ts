@@ -125,6 +125,13 @@ describe('text changed on both sides', () => {
     expect(copies).toMatchObject([{ ...owner, text: 'Conflicting copy\n\nRain', deleted: false }]);
   });
 
+  test('dates the copy by the local day of the place', async () => {
+    const arrivalInTokyo = { lat: 35.68, lon: 139.77, arrivedAt: '2024-08-03T23:00:00.000Z' };
+    const local = { ...arrivalInTokyo, notes: 'Sun', at: LATER };
+    const { copies } = await editOnBoth('places', place, { notes: 'Rain' }, local);
+    expect(copies).toMatchObject([{ date: '2024-08-04' }]);
+  });
+
   test('splits a losing text that exceeds a diary entry', async () => {
     const notes = '🚲'.repeat(25_000);
     const { copies } = await editOnBoth('tours', tour, { notes }, { notes: 'Short', at: LATER });
@@ -222,6 +229,27 @@ describe('the same file imported on two devices', () => {
       tours: [{ name: 'Dolomites', notes: 'Rewritten.' }],
       diary: [],
     });
+  });
+
+  test('does not bring back what was cleared since the file was written', async () => {
+    const datedTour = { ...tour, tags: ['hot'], startDate: '2024-08-01', endDate: '2024-08-05' };
+    const { server, first, second } = await importOnBoth(datedTour, datedTour);
+    const clearedFields = { tags: [], notes: '', startDate: null, endDate: null };
+    await first.edit({ tours: [{ id: tour.id, ...clearedFields }] });
+
+    await syncInOrder(first, second);
+
+    expect(server.getRecords().tours).toMatchObject([clearedFields]);
+  });
+
+  test('does not bring back a diary entry that was rewritten and then deleted', async () => {
+    const { server, first, second } = await importOnBoth(tour, tour);
+    for (const device of [first, second]) await device.add({ diary: [entry] });
+    await first.edit({ diary: [{ id: entry.id, text: 'Rewritten.', deleted: true }] });
+
+    await syncInOrder(first, second);
+
+    expect(server.getRecords().diary.filter(({ deleted }) => !deleted)).toEqual([]);
   });
 
   test('keeps both texts of two different versions', async () => {
