@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import { listPlaceOrders } from '../db/placeOrders';
 import { getRecords, getRoute } from '../db/recordReader';
 import { patchRecords, storeLocalRecords, writeRecords } from '../db/recordWriter';
 import type { RecordPatches } from '../domain/changes';
@@ -10,7 +11,7 @@ import {
   type Insertion,
 } from '../domain/route/insertion';
 import { getInsertChanges, getReorderChanges } from '../domain/route/placeOrder';
-import { getRoutePlaces, type Leg } from '../domain/route/route';
+import type { Leg } from '../domain/route/route';
 import { applyPatches } from './edits';
 import { moveWaypointsToLeg } from './waypoints';
 
@@ -34,7 +35,9 @@ export async function addPlace(
     if ((await getRecords(transaction, 'places', [id])).length > 0) return;
     const legs = await getRoute(transaction, tourId);
     const { index, waypointCount } = findInsertion(legs, fields, placement);
-    const { order, changes } = getInsertChanges(getRoutePlaces(legs), index);
+    const places = await listPlaceOrders(transaction, tourId);
+    const nextIndex = places.findIndex((place) => place.id === legs[index + 1]?.place?.id);
+    const { order, changes } = getInsertChanges(places, nextIndex < 0 ? places.length : nextIndex);
     const updatedAt = new Date().toISOString();
     const place: Place = { id, tourId, order, ...fields, updatedAt, deleted: false };
     await storeLocalRecords(transaction, { places: [place] });
