@@ -68,7 +68,7 @@ export function GpxReviewHeader({ preview, selection }: GpxReviewHeaderProps) {
             title="Combine into one tour"
             subtitle={
               trackCount > 1
-                ? `Joins ${formatNumber(trackCount)} tracks, end to start`
+                ? `Joins ${formatNumber(trackCount)} tracks`
                 : 'Tick at least two tracks'
             }
             isOn={combination !== null}

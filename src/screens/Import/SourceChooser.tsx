@@ -61,7 +61,7 @@ export function SourceChooser({ errorMessage, onScan, onPickFile, onPaste }: Sou
         <ListRow
           icon="file-document-outline"
           title="Choose a file"
-          subtitle="A Wendlog export, or GPX tracks"
+          subtitle="An export or GPX tracks"
           onPress={onPickFile}
         />
       </Card>

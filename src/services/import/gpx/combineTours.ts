@@ -2,7 +2,7 @@ import { PLACE_KIND_INFO, TOUR_TYPE_INFO } from '../../../config/symbols';
 import { getGapM } from '../../../domain/geo/distance';
 import { toName, toNotes } from '../../../domain/gpx/texts';
 import { TRACK_END_NAMES } from '../../../domain/gpx/trackPlaces';
-import type { Place, Tour, TourType } from '../../../domain/records';
+import type { Place, Tour, TourType, Waypoint } from '../../../domain/records';
 import type { TourRecords } from '../importContent';
 import { summarizeTour, thinWaypoints, type GpxTour } from './gpxTour';
 
@@ -48,15 +48,19 @@ function combineTourFields(tracks: readonly GpxTour[]): Tour {
   };
 }
 
+function isAddedEnd(place: Place, end: 'start' | 'end', endPoint: Waypoint | undefined): boolean {
+  const isAtEndPoint = place.lat === endPoint?.lat && place.lon === endPoint.lon;
+  return isAtEndPoint && place.name === TRACK_END_NAMES[end] && place.notes === '';
+}
+
 /** Between two tracks stands one stop, which keeps the name of the track that starts there. */
 function getStagePlaces(stage: TourRecords, isFirst: boolean, isLast: boolean): Place[] {
   const { tours, places, waypoints } = stage;
   return places.flatMap((place) => {
     const isInnerEnd = (place.kind === 'start' && !isFirst) || (place.kind === 'end' && !isLast);
     if (!isInnerEnd) return place;
-    const isAdded = waypoints.length > 0 && place.notes === '';
-    if (isAdded && place.name === TRACK_END_NAMES.end && place === places.at(-1)) return [];
-    const name = isAdded && place.name === TRACK_END_NAMES.start ? tours[0].name : place.name;
+    if (isAddedEnd(place, 'end', waypoints.at(-1))) return [];
+    const name = isAddedEnd(place, 'start', waypoints[0]) ? tours[0].name : place.name;
     return { ...place, name, kind: 'stop', symbol: PLACE_KIND_INFO.stop.icon };
   });
 }
