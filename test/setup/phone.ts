@@ -1,9 +1,11 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 
 import { TextDecoder } from 'node:util';
 
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -30,3 +32,13 @@ console.warn = (...values) => {
 
 // React Query notifies components from a timer, outside any act() of the test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// The preset's native animations end from a timer too, and a screen transition then sets state.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation((...values: unknown[]) => {
+  const onEnd = values.at(-1) as (result: { finished: boolean }) => void;
+  setTimeout(() => act(() => onEnd({ finished: true })), 16);
+});
+
+// The automatic cleanup yields to the event loop before it unmounts, so a pending timer, such as
+// a list's, would update the tree outside act().
+afterEach(cleanupAsync);
