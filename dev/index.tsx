@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../src/App';
 import { runControl } from './controls';
 import { previewDevice } from './device';
+import { emulateFontScale } from './fontScale';
 import { ControlDrawer } from './panel/ControlDrawer';
 import { PhoneFrame } from './panel/PhoneFrame';
 
@@ -24,6 +25,9 @@ function Preview() {
     </>
   );
 }
+
+const storedFontScale = localStorage.getItem('fontScale');
+if (storedFontScale) emulateFontScale(Number(storedFontScale));
 
 window.runControl = runControl;
 registerRootComponent(Preview);

@@ -21,12 +21,9 @@ const THIRD_PARTY_MESSAGES = [
   /`useNativeDriver` is not supported/,
 ];
 
-function applyFontScale(fontScale: number): void {
-  const styleSheet = new CSSStyleSheet();
-  // Icon glyphs keep their size, as they do on a phone.
-  styleSheet.replaceSync(`html body { text-size-adjust: ${fontScale * 100}% }
-    [style*="material-community"] { text-size-adjust: 100% }`);
-  document.adoptedStyleSheets.push(styleSheet);
+/** The preview reads this key at start-up. */
+function storeFontScale(fontScale: number): void {
+  localStorage.setItem('fontScale', String(fontScale));
 }
 
 export const test = base.extend<DeviceOptions & Fixtures>({
@@ -43,7 +40,7 @@ export const test = base.extend<DeviceOptions & Fixtures>({
       });
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
-      if (fontScale !== 1) await page.addInitScript(applyFontScale, fontScale);
+      if (fontScale !== 1) await page.addInitScript(storeFontScale, fontScale);
     });
     const allowedPatterns = [...THIRD_PARTY_MESSAGES, expectedConsoleMessage];
     const unexpectedMessages = messages.filter(
