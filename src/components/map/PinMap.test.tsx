@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildTour } from '../../../test/factories';
+import { buildPlaces, buildTour } from '../../../test/factories';
 import { renderWithMap } from '../../../test/renderWithMap';
 import { buildRoute } from '../../domain/route/route';
 import { PinMap } from './PinMap';
@@ -46,4 +46,19 @@ test('the camera stays when the pin is removed for the next place', () => {
   screen.rerender(<PinMap {...props} position={VENICE} />);
   screen.rerender(<PinMap {...props} position={null} />);
   expect(map.getView().camera.center).toEqual(VENICE);
+});
+
+test('a press on another place of the tour reports its position and name', () => {
+  const legs = buildRoute(buildPlaces(props.tour.id, [{ ...MUNICH, name: 'Munich' }]), []);
+  renderWithMap(<PinMap {...props} legs={legs} position={null} />);
+  fireEvent.press(screen.getByLabelText('Munich'));
+  expect(props.onPositionChange).toHaveBeenLastCalledWith(MUNICH, 'Munich');
+});
+
+test('the edited place has no marker besides the pin', () => {
+  const places = buildPlaces(props.tour.id, [MUNICH]);
+  const { map } = renderWithMap(
+    <PinMap {...props} legs={buildRoute(places, [])} placeId={places[0]?.id} position={MUNICH} />,
+  );
+  expect(map.getView().markers).toMatchObject([{ id: 'pin' }]);
 });

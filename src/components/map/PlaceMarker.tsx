@@ -20,7 +20,7 @@ interface PlaceMarkerProps {
   isSelected?: boolean;
 }
 
-function formatCount(count: number): string {
+function abbreviateCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.floor(count / 1000)}k`;
 }
 
@@ -47,14 +47,14 @@ export function PlaceMarker({ appearance, placeCount = 1, label, isSelected }: P
         ) : (
           <View style={[styles.disc, styles.clusterDisc]}>
             <Text allowFontScaling={false} style={styles.clusterCount}>
-              {formatCount(placeCount)}
+              {abbreviateCount(placeCount)}
             </Text>
           </View>
         )}
         {appearance && placeCount > 1 && (
           <View style={styles.badge}>
             <Text allowFontScaling={false} style={styles.badgeCount}>
-              {formatCount(placeCount)}
+              {abbreviateCount(placeCount)}
             </Text>
           </View>
         )}

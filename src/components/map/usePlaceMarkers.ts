@@ -32,7 +32,7 @@ interface PlaceMarkerOptions<Item extends MapPlace> {
   camera: MapCamera;
   places: readonly Item[];
   clusterRadius: number;
-  selectedPlace: Item | undefined;
+  selectedPlace?: Item;
   describeGroup: (group: PlaceGroup<Item>) => GroupDescription;
   onPlacePress: (place: Item) => void;
   onClusterPress?: () => void;
@@ -51,11 +51,11 @@ export function usePlaceMarkers<Item extends MapPlace>(options: PlaceMarkerOptio
   const { camera, places, clusterRadius, selectedPlace, describeGroup } = options;
   const { viewport } = camera;
   const showLabels = useSettingsStore((settings) => settings.showLabels);
-  const window = useDetailWindow(viewport, WINDOW_MARGIN);
+  const detailWindow = useDetailWindow(viewport, WINDOW_MARGIN);
   const projectedPlaces = useMemo(() => projectPlaces(places), [places]);
   const groups = useMemo(
-    () => (window ? selectPlaceGroups(projectedPlaces, window, clusterRadius) : []),
-    [projectedPlaces, window, clusterRadius],
+    () => (detailWindow ? selectPlaceGroups(projectedPlaces, detailWindow, clusterRadius) : []),
+    [projectedPlaces, detailWindow, clusterRadius],
   );
   const [list, setList] = useState<{ source: readonly Item[]; places: Item[] } | null>(null);
   const listedPlaces = list?.source === places ? list.places : [];

@@ -24,18 +24,18 @@ export function useRouteLines(
   viewport: Viewport | null,
 ): MapLine[] {
   const width = useSettingsStore((settings) => settings.lineWidth);
-  const window = useDetailWindow(viewport, LINE_WINDOW_MARGIN);
+  const detailWindow = useDetailWindow(viewport, LINE_WINDOW_MARGIN);
   const line = useMemo(() => rankLine(tour.id, drawnLine), [tour.id, drawnLine]);
   const parts = useMemo(
-    () => (window ? selectLineParts([line], window, ROUTE_VERTEX_BUDGET) : []),
-    [line, window],
+    () => (detailWindow ? selectLineParts([line], detailWindow, ROUTE_VERTEX_BUDGET) : []),
+    [line, detailWindow],
   );
   return parts.map(({ id, points }) => ({ id, points, color: tour.color, width, zIndex: 1 }));
 }
 
 export function useWaypointDots(legs: readonly Leg[], viewport: Viewport | null): MapDot[] {
   const showHidden = useSettingsStore((settings) => settings.showHidden);
-  const window = useDetailWindow(viewport, DOT_WINDOW_MARGIN);
+  const detailWindow = useDetailWindow(viewport, DOT_WINDOW_MARGIN);
   const dots = useMemo(
     () =>
       projectDots(
@@ -46,7 +46,10 @@ export function useWaypointDots(legs: readonly Leg[], viewport: Viewport | null)
   );
   return useMemo(
     () =>
-      (window ? selectDots(dots, window) : []).map((position) => ({ id: position.id, position })),
-    [dots, window],
+      (detailWindow ? selectDots(dots, detailWindow) : []).map((position) => ({
+        id: position.id,
+        position,
+      })),
+    [dots, detailWindow],
   );
 }

@@ -15,12 +15,18 @@ const MAP_HEIGHT = 190;
 interface PinFieldProps {
   tour: Tour;
   legs: Leg[];
+  placeId?: string;
   position: LatLon | null;
   color: string;
   symbol: string;
-  /** Saving was refused for want of a position. */
+  /** True after a save has failed validation because the position is missing or invalid. */
   isInvalid: boolean;
-  onPositionChange: (position: LatLon, poiName: string | null) => void;
+  onPositionChange: (position: LatLon, name: string | null) => void;
+}
+
+function getHint(hasPin: boolean, isInvalid: boolean): string {
+  if (isInvalid) return 'Search, or tap the map, to say where it is.';
+  return hasPin ? 'Tap the map to move the pin' : 'Tap the map to set the pin';
 }
 
 export function PinField({ isInvalid, ...props }: PinFieldProps) {
@@ -39,7 +45,7 @@ export function PinField({ isInvalid, ...props }: PinFieldProps) {
       </View>
       <Row gap={0}>
         <Text variant="metadata" color={isInvalid ? colors.danger : undefined} style={styles.hint}>
-          {props.position ? 'Tap the map to move the pin' : 'Tap the map to set the pin'}
+          {getHint(props.position !== null, isInvalid)}
         </Text>
         <Button
           label="My location"

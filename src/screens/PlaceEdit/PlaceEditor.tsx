@@ -67,12 +67,13 @@ export function PlaceEditor({ title, ...options }: PlaceEditorOptions & { title:
       <PinField
         tour={tour}
         legs={legs}
+        placeId={storedPlace?.id}
         position={position}
         color={form.values.color ?? tour.color}
         symbol={form.values.symbol}
         isInvalid={Boolean(form.errors.lat ?? form.errors.lon)}
-        onPositionChange={(nextPosition, poiName) =>
-          form.applyChoice({ position: nextPosition, name: poiName ?? undefined })
+        onPositionChange={(nextPosition, name) =>
+          form.applyChoice({ position: nextPosition, name: name ?? undefined })
         }
       />
       <PlaceFormFields
