@@ -140,6 +140,19 @@ test('"Save and add next" focuses the search field and keeps the map', async ({ 
   await expect(map).toHaveAttribute('data-lat', /^45\.43/);
 });
 
+test('a double tap on Done does not reach the Record button behind it', async ({ page }) => {
+  await openTour(page);
+  await getButton(page, 'Add place').click();
+  await page.getByRole('searchbox').fill('48.1, 11.5');
+  await page.getByRole('button', { name: /Use these coordinates/ }).click();
+  await getButton(page, 'Save and add next').click();
+
+  await getButton(page, 'Done').dblclick({ delay: 60 });
+
+  await page.getByTestId('place-row').click();
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+});
+
 test('a long-press on the map adds a place under the proposed name', async ({ page }) => {
   await openTour(page, THREE_PLACES);
 

@@ -27,6 +27,7 @@ const diary = [
 test('diary: empty', async ({ page }) => {
   await openApp(page, { records: { tours: [tour], places: [place] } });
   await navigateTo(page, 'TourDetail', { tourId: tour.id, tab: 'diary' });
+  await expect(page.getByText('No entries yet')).toBeVisible();
   await captureScreen(page, 'diary-timeline-empty');
 
   await navigateTo(page, 'DiaryEdit', { placeId: place.id });
@@ -40,6 +41,7 @@ test('diary: empty', async ({ page }) => {
 test('diary: entries and draft', async ({ page }) => {
   await openApp(page, { records: { tours: [tour], places: [place], diary } });
   await navigateTo(page, 'TourDetail', { tourId: tour.id, tab: 'diary' });
+  await expect(page.getByText('Day 1')).toBeVisible();
   await captureScreen(page, 'diary-timeline');
 
   await navigateTo(page, 'DiaryEdit', { entryId: firstEntry.id });

@@ -29,6 +29,9 @@ test('tour detail', async ({ page }) => {
   await page.getByRole('tab', { name: 'Stats' }).click();
   await captureScreen(page, 'tour-detail-stats');
 
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await captureScreen(page, 'tour-detail-notes');
+
   await page.getByRole('tab', { name: 'Diary' }).click();
   await captureScreen(page, 'tour-detail-diary');
 
@@ -42,6 +45,9 @@ test('tour detail without places', async ({ page }) => {
   await navigateTo(page, 'TourDetail', { tourId: tour.id });
   await expect(page.getByText('No places yet')).toBeVisible();
   await captureScreen(page, 'tour-detail-empty');
+
+  await page.getByRole('tab', { name: 'Notes' }).click();
+  await captureScreen(page, 'tour-detail-notes-empty');
 });
 
 test('tour detail with only a path', async ({ page }) => {

@@ -2,12 +2,16 @@ import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
 import { colors } from '../config/theme';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
+
+const SIZE = 60;
+/** Leaves a row's figures enough width for one line. */
+const COMPACT_SIZE = 40;
 
 interface RouteSketchProps {
   /** SVG polyline points, centred in a 100×100 box. Empty for a tour without points. */
   sketch: string;
   color: string;
-  size?: number;
 }
 
 function parsePoint(point: string): { cx: number; cy: number } {
@@ -15,7 +19,8 @@ function parsePoint(point: string): { cx: number; cy: number } {
   return { cx: Number(x), cy: Number(y) };
 }
 
-export function RouteSketch({ sketch, color, size = 60 }: RouteSketchProps) {
+export function RouteSketch({ sketch, color }: RouteSketchProps) {
+  const size = useIsNarrowWindow() ? COMPACT_SIZE : SIZE;
   if (sketch === '') return null;
 
   const start = parsePoint(sketch.split(' ', 1).join(''));

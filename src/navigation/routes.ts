@@ -4,7 +4,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   Tours: undefined;
   TourEdit: { tourId?: string } | undefined;
-  TourDetail: { tourId: string; tab?: 'places' | 'diary' | 'stats' };
+  TourDetail: { tourId: string; tab?: 'places' | 'diary' | 'notes' | 'stats' };
   PlaceEdit: {
     tourId: string;
     placeId?: string;

@@ -5,7 +5,7 @@ export interface TourPlaceCount<Key> {
   placeCount: number;
 }
 
-export interface PlaceGroup<Key> {
+export interface PlaceTotal<Key> {
   key: Key;
   placeCount: number;
   tourIds: string[];
@@ -15,9 +15,9 @@ export interface PlaceGroup<Key> {
 export function sumPlaceCounts<Key extends string>(
   counts: readonly TourPlaceCount<Key>[],
   tours: readonly { id: string }[],
-): PlaceGroup<Key>[] {
+): PlaceTotal<Key>[] {
   const includedIds = new Set(tours.map((tour) => tour.id));
-  const groups = new Map<Key, PlaceGroup<Key>>();
+  const groups = new Map<Key, PlaceTotal<Key>>();
   for (const { tourId, key, placeCount } of counts) {
     if (!includedIds.has(tourId)) continue;
     const group = groups.get(key) ?? { key, placeCount: 0, tourIds: [] };

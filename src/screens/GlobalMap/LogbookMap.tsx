@@ -48,10 +48,10 @@ export function LogbookMap({ tourById, layers, padding }: LogbookMapProps) {
     [layers],
   );
   const camera = useMapCamera(padding, getFitCamera);
-  const window = useDetailWindow(camera.viewport, LINE_WINDOW_MARGIN);
+  const detailWindow = useDetailWindow(camera.viewport, LINE_WINDOW_MARGIN);
   const parts = useMemo(
-    () => (window ? selectLogbookParts(layers.lines, window) : []),
-    [layers, window],
+    () => (detailWindow ? selectLogbookParts(layers.lines, detailWindow) : []),
+    [layers, detailWindow],
   );
 
   const [selection, setSelection] = useState<Selection>({ type: 'none' });

@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, ErrorState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
-import { StatRow } from '../../components/StatRow';
+import { createCountStat, StatRow } from '../../components/StatRow';
 import { spacing } from '../../config/theme';
 import type { TourSummary } from '../../domain/route/summary';
-import { formatDistanceValue, formatNumber, pluralizeNoun } from '../../format/numbers';
+import { sumTours } from '../../domain/stats/totals';
+import { formatDistanceValue } from '../../format/numbers';
 import type { FilteredTours } from '../../hooks/useFilteredTours';
-import { clearFilter } from '../../stores/filterStore';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { NoMatchesState } from '../Filter/NoMatchesState';
 
 interface MapSummaryProps {
   status: FilteredTours['status'];
@@ -22,14 +23,13 @@ interface MapSummaryProps {
 
 function Totals({ tours }: { tours: TourSummary[] }) {
   const unit = useSettingsStore((settings) => settings.unit);
-  const placeCount = tours.reduce((sum, tour) => sum + tour.placeCount, 0);
-  const distanceM = tours.reduce((sum, tour) => sum + tour.distanceM, 0);
+  const { tourCount, placeCount, distanceM } = sumTours(tours);
   return (
     <StatRow
       style={styles.totals}
       stats={[
-        { value: formatNumber(tours.length), label: pluralizeNoun(tours.length, 'tour') },
-        { value: formatNumber(placeCount), label: pluralizeNoun(placeCount, 'place') },
+        createCountStat(tourCount, 'tour'),
+        createCountStat(placeCount, 'place'),
         { value: formatDistanceValue(distanceM, unit), label: unit },
       ]}
     />
@@ -63,18 +63,7 @@ export function MapSummary({ status, tours, isLogbookEmpty, hasRoutes, onRetry }
       </EmptyState>
     );
   }
-  if (!firstTour) {
-    return (
-      <EmptyState
-        isCompact
-        icon="filter-outline"
-        title="No tours match"
-        message="Clear the filter to see all your tours again."
-      >
-        <Button label="Clear filter" variant="secondary" onPress={clearFilter} />
-      </EmptyState>
-    );
-  }
+  if (!firstTour) return <NoMatchesState />;
   if (!hasRoutes) {
     return (
       <EmptyState

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getLegibleColor } from '../../config/colorMath';
 import { PLACE_KIND_INFO } from '../../config/symbols';
-import { spacing } from '../../config/theme';
+import { colors, spacing } from '../../config/theme';
 import type { Place, Tour } from '../../domain/records';
 import { formatPosition } from '../../format/places';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,15 +29,24 @@ export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
       <Text role="heading" variant={place.name.length > LONG_NAME_LENGTH ? 'figure' : 'headline'}>
         {place.name}
       </Text>
-      <Row gap={spacing.xs} isWrapping>
-        <Text variant="metadata">{PLACE_KIND_INFO[place.kind].label} ·</Text>
-        <Touchable role="link" hitSlop={LINK_HIT_SLOP} style={styles.link} onPress={openTour}>
-          <Text variant="metadata" color={getLegibleColor(tour.color)} numberOfLines={1}>
-            {tour.name}
-          </Text>
-        </Touchable>
-        <Text variant="metadata">·</Text>
-        <Text variant="metadata">{formatPosition(place)}</Text>
+      <Row isWrapping>
+        <Row gap={spacing.xs} style={styles.shrinking}>
+          <Text variant="metadata">{PLACE_KIND_INFO[place.kind].label} ·</Text>
+          <Touchable
+            role="link"
+            hitSlop={LINK_HIT_SLOP}
+            style={styles.shrinking}
+            onPress={openTour}
+          >
+            <Text variant="metadata" color={getLegibleColor(tour.color)} numberOfLines={1}>
+              {tour.name}
+            </Text>
+          </Touchable>
+        </Row>
+        <Row gap={spacing.xs}>
+          <Icon name="crosshairs" size={13} color={colors.textSecondary} />
+          <Text variant="metadata">{formatPosition(place)}</Text>
+        </Row>
       </Row>
     </View>
   );
@@ -44,5 +54,5 @@ export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  link: { maxWidth: '65%' },
+  shrinking: { flexShrink: 1 },
 });

@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter + sizes.touchTarget + spacing.md,
     paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },

@@ -19,8 +19,8 @@ export function VisitCard({ place, onAddTimes }: { place: Place; onAddTimes: () 
       <Card variant="list">
         <ListRow
           icon="clock-outline"
-          title="When were you here?"
-          subtitle="Add your arrival and departure"
+          title="Add your times"
+          subtitle="When were you here?"
           onPress={onAddTimes}
         />
       </Card>

@@ -4,11 +4,11 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { colors } from '../../config/theme';
 import { getFlagEmoji } from '../../domain/stats/countries';
-import type { PlaceGroup } from '../../domain/stats/placeCounts';
+import type { PlaceTotal } from '../../domain/stats/placeCounts';
 import { formatCount } from '../../format/numbers';
 
 interface CountryRowProps {
-  country: PlaceGroup<string> & { name: string };
+  country: PlaceTotal<string> & { name: string };
   onPress: () => void;
 }
 

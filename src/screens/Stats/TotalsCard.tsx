@@ -1,17 +1,18 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { StatRow } from '../../components/StatRow';
+import { createCountStat, StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../config/theme';
 import { splitIntoBatches } from '../../domain/batches';
 import type { Totals } from '../../domain/stats/totals';
-import { formatDistanceValue, formatNumber, pluralizeNoun } from '../../format/numbers';
+import { formatDistanceValue } from '../../format/numbers';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { describeDistance } from './statsText';
 
 /** The figures of a large logbook take two rows. */
 const MAX_ROW_CHARACTER_COUNT = 15;
+const PENDING_COUNTRY_STAT = { value: '…', label: 'countries' };
 
 interface TotalsCardProps {
   totals: Totals;
@@ -19,20 +20,15 @@ interface TotalsCardProps {
   countryCount: number | undefined;
 }
 
-function createStat(count: number | undefined, singular: string, plural?: string) {
-  return {
-    value: count === undefined ? '…' : formatNumber(count),
-    label: pluralizeNoun(count ?? 0, singular, plural),
-  };
-}
-
 export function TotalsCard({ totals, countryCount }: TotalsCardProps) {
   const unit = useSettingsStore((settings) => settings.unit);
   const stats = [
-    createStat(totals.tourCount, 'tour'),
-    createStat(totals.dayCount, 'day'),
-    createStat(totals.placeCount, 'place'),
-    createStat(countryCount, 'country', 'countries'),
+    createCountStat(totals.tourCount, 'tour'),
+    createCountStat(totals.dayCount, 'day'),
+    createCountStat(totals.placeCount, 'place'),
+    countryCount === undefined
+      ? PENDING_COUNTRY_STAT
+      : createCountStat(countryCount, 'country', 'countries'),
   ];
   const fitsOneRow = stats.map((stat) => stat.value).join('').length <= MAX_ROW_CHARACTER_COUNT;
   return (

@@ -1,10 +1,12 @@
-import { useRef } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Touchable } from '../../components/Touchable';
-import { sizes, spacing } from '../../config/theme';
+import { applyAlpha } from '../../config/colorMath';
+import { colors, sizes, spacing } from '../../config/theme';
 import type { TourGroup } from '../../domain/stats/totals';
 import { buildYearSeries } from '../../domain/stats/yearSeries';
 import { formatDistance } from '../../format/numbers';
@@ -14,6 +16,8 @@ import { YearBars } from './YearBars';
 const CARD_PADDING = spacing.sm;
 const CARD_BORDER_WIDTH = 1;
 const MIN_COLUMN_WIDTH = sizes.touchTarget + spacing.xs;
+const SCROLL_THROTTLE_MS = 16;
+const FADE_COLORS = [colors.card, applyAlpha(colors.card, 0)] as const;
 
 interface YearChartProps {
   years: TourGroup<number | null>[];
@@ -31,6 +35,7 @@ function getColumnWidth(availableWidth: number, columnCount: number): number {
 export function YearChart({ years, onYearPress }: YearChartProps) {
   const unit = useSettingsStore((settings) => settings.unit);
   const scrollRef = useRef<ScrollView>(null);
+  const [hasEarlierYears, setHasEarlierYears] = useState(false);
   const availableWidth =
     useWindowDimensions().width - 2 * (spacing.gutter + CARD_BORDER_WIDTH + CARD_PADDING);
   const columns = buildYearSeries(years);
@@ -50,6 +55,8 @@ export function YearChart({ years, onYearPress }: YearChartProps) {
           testID="year-chart"
           horizontal
           indicatorStyle="white"
+          scrollEventThrottle={SCROLL_THROTTLE_MS}
+          onScroll={({ nativeEvent }) => setHasEarlierYears(nativeEvent.contentOffset.x > 0)}
           onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         >
           <View>
@@ -72,6 +79,16 @@ export function YearChart({ years, onYearPress }: YearChartProps) {
             </View>
           </View>
         </ScrollView>
+        {/* The label of a half-visible column would otherwise read as a smaller number. */}
+        {hasEarlierYears && (
+          <LinearGradient
+            colors={FADE_COLORS}
+            locations={[0.4, 1]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={[styles.fade, { width: columnWidth * 0.6 }]}
+          />
+        )}
       </Card>
     </>
   );
@@ -79,5 +96,12 @@ export function YearChart({ years, onYearPress }: YearChartProps) {
 
 const styles = StyleSheet.create({
   card: { padding: CARD_PADDING, borderWidth: CARD_BORDER_WIDTH },
+  fade: {
+    position: 'absolute',
+    top: CARD_PADDING,
+    bottom: CARD_PADDING,
+    left: CARD_PADDING,
+    pointerEvents: 'none',
+  },
   targets: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
 });

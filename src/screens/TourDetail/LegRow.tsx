@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { applyAlpha, getLegibleColor } from '../../config/colorMath';
 import { colors, sizes, spacing } from '../../config/theme';
 import { formatDistance } from '../../format/numbers';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { TILE_SIZE } from './placeListMetrics';
 
@@ -21,6 +22,7 @@ interface LegRowProps {
 
 export function LegRow({ distanceM, color, height, positionLabel, onAddPlace }: LegRowProps) {
   const unit = useSettingsStore((settings) => settings.unit);
+  const isNarrow = useIsNarrowWindow();
   const lineColor = applyAlpha(getLegibleColor(color), 0.45);
   const verticalSlop = Math.max(0, (sizes.touchTarget - height) / 2);
   return (
@@ -39,7 +41,7 @@ export function LegRow({ distanceM, color, height, positionLabel, onAddPlace }: 
       >
         <Icon name="plus" size={14} color={colors.primary} />
         <Text variant="caption" numberOfLines={1} style={styles.buttonLabel}>
-          Add a place here
+          {isNarrow ? 'Add here' : 'Add a place here'}
         </Text>
       </Touchable>
     </Row>

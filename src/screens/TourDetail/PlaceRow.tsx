@@ -10,6 +10,7 @@ import { PLACE_KIND_INFO } from '../../config/symbols';
 import { colors, radii, spacing } from '../../config/theme';
 import type { Place } from '../../domain/records';
 import { formatVisit } from '../../format/places';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { DRAG_HANDLE_WIDTH, TILE_SIZE } from './placeListMetrics';
 
 const MOVE_UP_ACTION = { name: 'moveUp', label: 'Move up' };
@@ -30,6 +31,7 @@ interface PlaceRowProps {
 
 export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps) {
   const { place, index, placeCount, tourColor, height, isSelected, isDragging, onMove } = props;
+  const isNarrow = useIsNarrowWindow();
   const details = [PLACE_KIND_INFO[place.kind].label, formatVisit(place)].filter(Boolean);
   const moveActions = [
     ...(index === 0 ? [] : [MOVE_UP_ACTION]),
@@ -70,9 +72,11 @@ export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps) {
         </View>
         {isSelected && (
           <Row gap={0}>
-            <Text variant="label" color={colors.highlight} maxFontSizeMultiplier={1.2}>
-              Open
-            </Text>
+            {!isNarrow && (
+              <Text variant="label" color={colors.highlight}>
+                Open
+              </Text>
+            )}
             <Icon name="chevron-right" size={20} color={colors.highlight} />
           </Row>
         )}

@@ -15,7 +15,9 @@ import { useLivePosition } from '../../hooks/useRecording';
 import { DiaryTimeline } from '../Diary/DiaryTimeline';
 import { NoPlaces } from './NoPlaces';
 import { PlaceList } from './PlaceList';
+import { SheetBackdrop } from './SheetBackdrop';
 import { TourFooter } from './TourFooter';
+import { TourNotes } from './TourNotes';
 import { TourSheet } from './TourSheet';
 import { TourSheetHeader, type TourTab } from './TourSheetHeader';
 import { TourStats } from './TourStats';
@@ -80,6 +82,7 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
           onLongPress={handleLongPress}
         />
         <MapScrim />
+        <SheetBackdrop layout={layout} />
         <TourTopBar tour={tour} hasRoute={hasRoute} />
         {hasRoute && (
           <IconButton
@@ -104,6 +107,7 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
           )}
           {tab === 'places' && !hasPlaces && <NoPlaces hasPath={hasRoute} />}
           {tab === 'diary' && <DiaryTimeline tourId={tour.id} />}
+          {tab === 'notes' && <TourNotes tour={tour} />}
           {tab === 'stats' && <TourStats tour={tour} legs={legs} />}
         </TourSheet>
       </View>

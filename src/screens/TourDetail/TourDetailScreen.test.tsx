@@ -126,17 +126,34 @@ test('a long-press on the map opens the form with a proposed name', async () => 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Stop 4');
 });
 
-test('the Stats tab shows the places by kind, the tags and the notes', async () => {
-  const tour = buildTour({ tags: ['summer'], notes: 'Pack less.' });
+test('the Stats tab counts the places by kind', async () => {
+  const tour = buildTour();
   const places = buildPlaces(tour.id, [{ kind: 'sight' }, { kind: 'sight' }]);
   const records = { tours: [tour], places };
   await renderApp({ route: 'TourDetail', params: { tourId: tour.id }, records });
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Stats' }));
+  await pressControl('Stats', 'tab');
 
-  expect(await screen.findByLabelText('Sight: 2')).toBeOnTheScreen();
-  expect(screen.getByText(/summer/)).toBeOnTheScreen();
-  expect(screen.getByText('Pack less.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Sight: 2 places')).toBeOnTheScreen();
+});
+
+test('the Notes tab shows the tags and the notes', async () => {
+  const tour = buildTour({ tags: ['summer'], notes: 'Pack less.' });
+  await renderApp({ route: 'TourDetail', params: { tourId: tour.id }, records: { tours: [tour] } });
+
+  await pressControl('Notes', 'tab');
+
+  expect(await screen.findByText('Pack less.')).toBeOnTheScreen();
+  expect(screen.getByText('summer')).toBeOnTheScreen();
+});
+
+test('the Notes tab leads to the form of the tour', async () => {
+  const { tour } = await renderTour();
+  await pressControl('Notes', 'tab');
+
+  await pressControl('Edit tour');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue(tour.name);
 });
 
 test('the menu changes the map style', async () => {
@@ -167,4 +184,27 @@ test('says so when the tour is deleted while it is open', async () => {
   await act(() => deleteRecord(database, 'tours', tour.id));
 
   expect(await screen.findByText('This tour was deleted')).toBeOnTheScreen();
+});
+
+test('shows a skeleton until the tour has loaded', async () => {
+  const { database, tour } = await createRouteFixture(THREE_PLACES);
+  await renderApp({ database });
+  const tourRow = await screen.findByRole('button', { name: new RegExp(tour.name) });
+  jest.spyOn(database, 'getAll').mockReturnValue(new Promise(() => undefined));
+
+  fireEvent.press(tourRow);
+
+  expect(await screen.findAllByRole('progressbar', { name: 'Loading' })).not.toHaveLength(0);
+});
+
+test('a failed load can be retried', async () => {
+  const { database, tour } = await createRouteFixture(THREE_PLACES);
+  await database.run('ALTER TABLE tour_summaries RENAME TO missing_summaries');
+  await renderApp({ route: 'TourDetail', params: { tourId: tour.id }, database });
+  await screen.findByText('Couldn’t open this tour');
+  await database.run('ALTER TABLE missing_summaries RENAME TO tour_summaries');
+
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('button', { name: 'Bonn, Stop' })).toBeOnTheScreen();
 });

@@ -7,31 +7,45 @@ import { Row } from '../../components/Row';
 import { colors } from '../../config/theme';
 import type { Tour } from '../../domain/records';
 import { RecordButton } from '../Recording/RecordButton';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { TourTab } from './TourSheetHeader';
 
-export function TourFooter({ tour, tab }: { tour: Tour; tab: TourTab }) {
+interface TourFooterProps {
+  tour: Tour;
+  tab: TourTab;
+}
+
+function TabActions({ tour, tab }: TourFooterProps) {
   const navigation = useNavigation();
+  const params = { tourId: tour.id };
+  if (tab === 'diary') {
+    const openDiaryEditor = () => navigation.navigate('DiaryEdit', params);
+    return <Button label="Write an entry" icon="pencil-outline" onPress={openDiaryEditor} />;
+  }
+  if (tab === 'notes') {
+    const openTourEditor = () => navigation.navigate('TourEdit', params);
+    return <Button label="Edit tour" icon="pencil-outline" onPress={openTourEditor} />;
+  }
+  return (
+    <Row gap={10}>
+      <Button
+        label="Add place"
+        icon="plus"
+        style={styles.mainButton}
+        onPress={() => navigation.navigate('PlaceEdit', params)}
+      />
+      <RecordButton tour={tour} />
+    </Row>
+  );
+}
+
+export function TourFooter(props: TourFooterProps) {
   return (
     <View style={styles.footer}>
       <Footer>
-        {tab === 'diary' ? (
-          <Button
-            label="Write an entry"
-            icon="pencil-outline"
-            onPress={() => navigation.navigate('DiaryEdit', { tourId: tour.id })}
-          />
-        ) : (
-          <Row gap={10}>
-            <Button
-              label="Add place"
-              icon="plus"
-              style={styles.mainButton}
-              onPress={() => navigation.navigate('PlaceEdit', { tourId: tour.id })}
-            />
-            <RecordButton tour={tour} />
-          </Row>
-        )}
+        <TabActions {...props} />
       </Footer>
+      <DoubleTapGuard />
     </View>
   );
 }

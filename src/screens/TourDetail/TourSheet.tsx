@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { createContext, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { colors, motion, radii, spacing } from '../../config/theme';
 import { SHEET_INDEX, type SheetLayout } from './useSheetLayout';
@@ -28,9 +28,8 @@ interface TourSheetProps {
  * related to the sheet's, so the two are given separate areas.
  */
 export function TourSheet({ layout, header, children }: TourSheetProps) {
-  const { containerHeight, heights, index, setIndex } = layout;
-  const [collapsedHeight, halfHeight] = heights;
-  const sheetTop = useSharedValue(containerHeight - halfHeight);
+  const { containerHeight, heights, sheetTop, index, setIndex } = layout;
+  const [collapsedHeight] = heights;
   // The sheet lays its content out for the highest index, which would leave a list's end off screen.
   const visibleAreaStyle = useAnimatedStyle(() => ({
     height: Math.max(0, containerHeight - sheetTop.get() - collapsedHeight),

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { StatRow } from '../../components/StatRow';
+import { createCountStat, StatRow } from '../../components/StatRow';
 import { spacing } from '../../config/theme';
 import type { TourSummary } from '../../domain/route/summary';
 import { getTourDayCount } from '../../domain/tourDates';
-import { formatDistanceValue, formatNumber, pluralizeNoun } from '../../format/numbers';
+import { formatDistanceValue } from '../../format/numbers';
 import { useIsRecording } from '../../hooks/useRecording';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { RecordingBanner } from '../Recording/RecordingBanner';
@@ -13,6 +13,7 @@ import { RecordingBanner } from '../Recording/RecordingBanner';
 const TABS = [
   { value: 'places', label: 'Places' },
   { value: 'diary', label: 'Diary' },
+  { value: 'notes', label: 'Notes' },
   { value: 'stats', label: 'Stats' },
 ] as const;
 
@@ -30,10 +31,8 @@ export function TourSheetHeader({ tour, tab, onTabChange }: TourSheetHeaderProps
   const dayCount = getTourDayCount(tour);
   const stats = [
     { value: formatDistanceValue(tour.distanceM, unit), label: unit },
-    ...(dayCount === null
-      ? []
-      : [{ value: formatNumber(dayCount), label: pluralizeNoun(dayCount, 'day') }]),
-    { value: formatNumber(tour.placeCount), label: pluralizeNoun(tour.placeCount, 'place') },
+    ...(dayCount === null ? [] : [createCountStat(dayCount, 'day')]),
+    createCountStat(tour.placeCount, 'place'),
   ];
   return (
     <>

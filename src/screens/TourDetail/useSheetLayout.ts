@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../config/theme';
@@ -19,6 +20,8 @@ export interface SheetLayout {
   /** The height of the area that the map and the sheet share. */
   containerHeight: number;
   heights: SheetHeights;
+  /** The distance from the container's top to the sheet's, which follows a drag. */
+  sheetTop: SharedValue<number>;
   index: number;
   setIndex: (index: number) => void;
   /** The parts of the map that the top bar and the sheet cover. */
@@ -48,7 +51,9 @@ export function useSheetLayout(initialIndex: number): SheetLayout {
     () => getHeights(containerHeight, top, headerHeight),
     [containerHeight, top, headerHeight],
   );
-  const bottom = index === SHEET_INDEX.collapsed ? heights[0] : heights[1];
+  const sheetTop = useSharedValue(containerHeight - heights[SHEET_INDEX.half]);
+  const bottom =
+    index === SHEET_INDEX.collapsed ? heights[SHEET_INDEX.collapsed] : heights[SHEET_INDEX.half];
   const mapPadding = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   // A screen that is covered by another can report a height of 0.
@@ -60,6 +65,7 @@ export function useSheetLayout(initialIndex: number): SheetLayout {
   return {
     containerHeight,
     heights,
+    sheetTop,
     index,
     setIndex,
     mapPadding,

@@ -11,6 +11,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { createTour, updateTour } from '../../services/tours';
+import { clearFilter } from '../../stores/filterStore';
 
 export interface TourFormData {
   tourId: string;
@@ -47,8 +48,10 @@ export function useTourForm({ tourId, isNew, initialValues }: TourFormData): Tou
     async onSubmit(values) {
       if (!(await saving.run(normalizeFields(values)))) return;
       allowLeave();
-      if (isNew) navigation.replace('TourDetail', { tourId });
-      else navigation.goBack();
+      if (!isNew) return navigation.goBack();
+      // The list would otherwise hide a new tour that does not pass the filter.
+      clearFilter();
+      navigation.replace('TourDetail', { tourId });
     },
   });
   const allowLeave = useLeaveGuard(form.dirty);

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
 import { TOUR_SORT_LABELS, type TourSort } from '../../config/settings';
 import { spacing } from '../../config/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { setSearchQuery, useFilterStore } from '../../stores/filterStore';
 import { SortSheet } from './SortSheet';
 
@@ -13,8 +14,6 @@ import { SortSheet } from './SortSheet';
 const MAX_QUERY_LENGTH = 500;
 
 const SEARCH_LABEL = 'Search tours, notes, diary';
-/** The narrowest screen on which the label fits as the placeholder, at the default text size. */
-const FULL_PLACEHOLDER_MIN_WIDTH = 360;
 
 interface SearchBarProps {
   sort: TourSort;
@@ -23,13 +22,13 @@ interface SearchBarProps {
 
 export function SearchBar({ sort, onSortChange }: SearchBarProps) {
   const query = useFilterStore((filter) => filter.query);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   return (
     <Row gap={10} style={styles.row}>
       <SearchField
         label={SEARCH_LABEL}
-        placeholder={width / fontScale < FULL_PLACEHOLDER_MIN_WIDTH ? 'Search' : SEARCH_LABEL}
+        placeholder={isNarrow ? 'Search' : SEARCH_LABEL}
         value={query}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={setSearchQuery}

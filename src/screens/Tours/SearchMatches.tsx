@@ -83,7 +83,7 @@ export function SearchMatches({ tour, words }: SearchMatchesProps) {
           {...field}
           color={tour.color}
           words={words}
-          onPress={() => navigation.navigate('TourDetail', { tourId: tour.id })}
+          onPress={() => navigation.navigate('TourDetail', { tourId: tour.id, tab: 'notes' })}
         />
       ))}
       {data?.matches.map((match) => (

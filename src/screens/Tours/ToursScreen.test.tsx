@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestDatabase, seedRecords } from '../../../test/database';
 import { buildDiaryEntry, buildPlaces, buildTour } from '../../../test/factories';
+import { changeText, pressControl } from '../../../test/interactions';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { updateSettings } from '../../stores/settingsStore';
 
@@ -19,17 +20,13 @@ function getTourNames() {
 }
 
 async function searchTours(query: string) {
-  fireEvent.changeText(await screen.findByLabelText('Search tours, notes, diary'), query);
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await changeText('Search tours, notes, diary', query);
 }
 
 test('an empty logbook leads to a new tour', async () => {
   await renderApp();
 
-  await pressButton('New tour');
+  await pressControl('New tour');
 
   expect(getCurrentRoute()?.name).toBe('TourEdit');
 });
@@ -43,7 +40,7 @@ test('a year heading shows the totals of its year', async () => {
 test('a row opens its tour', async () => {
   await renderApp({ records });
 
-  await pressButton(/Baltic/);
+  await pressControl(/Baltic/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'TourDetail', params: { tourId: baltic.id } });
 });
@@ -61,7 +58,7 @@ test('a failed load can be retried', async () => {
   await screen.findByText('Couldn’t load your tours');
   await database.run('ALTER TABLE missing_summaries RENAME TO tour_summaries');
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Alps')).toBeOnTheScreen();
 });
@@ -69,9 +66,9 @@ test('a failed load can be retried', async () => {
 describe('sorting', () => {
   test('the sheet changes the order', async () => {
     await renderApp({ records });
-    await pressButton('Sort: Newest first');
+    await pressControl('Sort: Newest first');
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Oldest first' }));
+    await pressControl('Oldest first', 'radio');
 
     expect(getTourNames()).toEqual(['Baltic', 'Alps']);
   });
@@ -112,6 +109,7 @@ describe('search', () => {
   test.each([
     ['summit', { name: 'PlaceDetail', params: { placeId: places[1]?.id } }],
     ['marmot', { name: 'DiaryEdit', params: { entryId: entry.id } }],
+    ['puncture', { name: 'TourDetail', params: { tourId: alps.id, tab: 'notes' } }],
   ])('the match for %s opens directly', async (query, expectedRoute) => {
     await renderApp({ records });
     await searchTours(query);
@@ -126,7 +124,7 @@ describe('search', () => {
     await renderApp({ records: { tours: [alps], places: huts } });
     await searchTours('hut');
 
-    await pressButton('2 more matches');
+    await pressControl('2 more matches');
 
     await waitFor(() => expect(screen.getAllByTestId('search-match')).toHaveLength(5));
   });
@@ -145,7 +143,7 @@ describe('search', () => {
     await renderApp({ records });
     await searchTours('zeppelin');
 
-    await pressButton('Clear filter');
+    await pressControl('Clear filter');
 
     await waitFor(() => expect(getTourNames()).toEqual(['Alps', 'Baltic']));
   });
@@ -153,9 +151,9 @@ describe('search', () => {
 
 describe('chips', () => {
   async function selectYear2023() {
-    await pressButton('Year');
-    await userEvent.press(await screen.findByRole('checkbox', { name: '2023, 1 tour' }));
-    await pressButton('Show 1 tour');
+    await pressControl('Year');
+    await pressControl('2023, 1 tour', 'checkbox');
+    await pressControl('Show 1 tour');
   }
 
   test('a value filters the list', async () => {
@@ -166,11 +164,23 @@ describe('chips', () => {
     expect(getTourNames()).toEqual(['Baltic']);
   });
 
+  test('a new tour is listed although the filter excluded it', async () => {
+    await renderApp({ records });
+    await selectYear2023();
+    await pressControl('New tour');
+    await changeText('Name', 'Crete');
+
+    await pressControl('Save');
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: /Crete/ })).toBeOnTheScreen();
+  });
+
   test('an active chip clears its values', async () => {
     await renderApp({ records });
     await selectYear2023();
 
-    await pressButton('Clear year filter');
+    await pressControl('Clear year filter');
 
     expect(getTourNames()).toEqual(['Alps', 'Baltic']);
   });

@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+import { buildPlaces, buildTour } from '../../test/factories';
+import { captureScreen, expect, navigateTo, openApp, test } from '../support';
+
+const tour = buildTour();
+const records = { tours: [tour], places: buildPlaces(tour.id, [{}, { lat: 46.5 }]) };
+
+const SCREENS = [
+  {
+    name: 'tour-detail',
+    open: (page: Page) => navigateTo(page, 'TourDetail', { tourId: tour.id }),
+  },
+  { name: 'global-map', open: (page: Page) => navigateTo(page, 'GlobalMap') },
+  { name: 'stats', open: (page: Page) => navigateTo(page, 'Stats') },
+];
+
+// In a browser, expo-sqlite posts each statement to a worker.
+function dropQueries(): void {
+  Worker.prototype.postMessage = () => undefined;
+}
+
+function rejectQueries(): void {
+  Worker.prototype.postMessage = () => {
+    throw new Error('SQLITE_IOERR');
+  };
+}
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page, { records });
+  await expect(page.getByTestId('tour-row')).toBeVisible();
+});
+
+for (const { name, open } of SCREENS) {
+  test(`${name} while loading`, async ({ page }) => {
+    await page.evaluate(dropQueries);
+    await open(page);
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await captureScreen(page, `${name}-loading`);
+  });
+
+  test(`${name} after a failed read`, async ({ page }) => {
+    await page.evaluate(rejectQueries);
+    await open(page);
+    await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+}
