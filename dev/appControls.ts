@@ -1,8 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
 
-import { generateLogbook } from '../bench/logbook/generateLogbook';
+import { generateLogbook, type LogbookName } from '../bench/logbook/generateLogbook';
 import type { DeviceSettings } from '../src/config/settings';
-import { storeLocalRecords, writeRecords } from '../src/db/recordWriter';
+import { runBulkTransaction } from '../src/db/bulkTransaction';
+import { storeLocalRecords } from '../src/db/recordWriter';
+import { refreshChangedTours } from '../src/db/tourSummaries';
 import { openPhoneDatabase } from '../src/device/phone/database';
 import type { RecordSet } from '../src/domain/records';
 import { navigationRef } from '../src/navigation/navigationRef';
@@ -11,8 +13,10 @@ import { registerControls } from './controls';
 import { buildDemoLogbook } from './demo/buildDemoLogbook';
 
 async function seedRecords(records: Partial<RecordSet>): Promise<void> {
-  const database = await openPhoneDatabase();
-  await writeRecords(database, (transaction) => storeLocalRecords(transaction, records));
+  await runBulkTransaction(await openPhoneDatabase(), async (transaction) => {
+    await storeLocalRecords(transaction, records);
+    await refreshChangedTours(transaction);
+  });
 }
 
 registerControls('Logbook', {
@@ -24,6 +28,10 @@ registerControls('Logbook', {
   loadLargeLogbook: {
     label: 'Load 1,000 tours',
     run: () => seedRecords(generateLogbook('large', 1)),
+  },
+  loadGeneratedLogbook: {
+    run: ({ name, seed }: { name: LogbookName; seed: number }) =>
+      seedRecords(generateLogbook(name, seed)),
   },
   seedRecords: { run: seedRecords },
 });

@@ -10,6 +10,8 @@ let pendingSqlJs: ReturnType<typeof initSqlJs> | undefined;
 export async function createSqlJsDriver(): Promise<SqliteDriver> {
   pendingSqlJs ??= initSqlJs();
   const sqlite = new (await pendingSqlJs).Database();
+  // expo-sqlite is compiled with this setting.
+  sqlite.exec('PRAGMA temp_store = MEMORY');
   return {
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, parameters) => void sqlite.run(sql, parameters),

@@ -5,30 +5,46 @@ import { addRecord, createRecordSet, IMPORT_BATCH_SIZE, listBatches } from './im
 
 type IdMap = ReadonlyMap<string, string>;
 
-/** The new ids sort as the old ones do, because an id breaks ties in `order` and `seq`. */
+const GROUPS_PER_CHECKPOINT = 10;
+
+/**
+ * Groups the ids so that two records whose tie in `order`, `date` or `seq` an id breaks share a
+ * group. Sorting the ids of a long tour all at once would block the JavaScript thread.
+ */
+async function groupComparedIds(records: RecordSet, checkpoint: Checkpoint): Promise<string[][]> {
+  const waypointIdsBySeq = new Map<number, string[]>();
+  const otherIds = new Set(
+    [...records.tours, ...records.places, ...records.diary].map((record) => record.id),
+  );
+  for (const batch of splitIntoBatches(records.waypoints, IMPORT_BATCH_SIZE)) {
+    for (const { id, seq, afterPlaceId } of batch) {
+      const group = waypointIdsBySeq.get(seq);
+      if (group) group.push(id);
+      else waypointIdsBySeq.set(seq, [id]);
+      // It may name a place that the file lacks. Its waypoints must remain one leg.
+      if (afterPlaceId) otherIds.add(afterPlaceId);
+    }
+    await checkpoint(0);
+  }
+  return [[...otherIds], ...waypointIdsBySeq.values()];
+}
+
+/** Within each group, the new ids sort as the old ones do. */
 async function createIdMap(
   records: RecordSet,
   createId: () => string,
   checkpoint: Checkpoint,
 ): Promise<IdMap> {
-  const oldIds = new Set<string>();
-  for (const { batch } of listBatches(records)) {
-    for (const record of batch) {
-      oldIds.add(record.id);
-      // It may name a place that the file lacks. Its waypoints must remain one leg.
-      if ('afterPlaceId' in record && record.afterPlaceId) oldIds.add(record.afterPlaceId);
+  const newIdByOldId = new Map<string, string>();
+  const groups = await groupComparedIds(records, checkpoint);
+  for (const batch of splitIntoBatches(groups, GROUPS_PER_CHECKPOINT)) {
+    for (const oldIds of batch) {
+      const newIds = oldIds.map(() => createId()).sort();
+      oldIds.sort().forEach((oldId, index) => newIdByOldId.set(oldId, newIds[index]!));
     }
     await checkpoint(0);
   }
-  const batches = splitIntoBatches([...oldIds].sort(), IMPORT_BATCH_SIZE);
-  const newIds: string[] = [];
-  for (const batch of batches) {
-    await checkpoint(0);
-    newIds.push(...batch.map(() => createId()));
-  }
-  newIds.sort();
-  await checkpoint(0);
-  return new Map(batches.flat().map((oldId, index) => [oldId, newIds[index] ?? oldId]));
+  return newIdByOldId;
 }
 
 function copyRecord(record: LogRecord, newIds: IdMap, now: Instant): LogRecord {
