@@ -2,6 +2,13 @@ import type { Collection, Place, RecordByCollection, Waypoint } from '../domain/
 import { buildRoute, comparePlaces, type Leg } from '../domain/route/route';
 import type { Connection, SqlValue } from './database';
 
+const WAYPOINT_PAGE_SIZE = 3000;
+
+/** `items` is the result of `group_concat` over JSON values. */
+function parseItems<Value>(items: string | null | undefined): Value[] {
+  return JSON.parse(`[${items ?? ''}]`);
+}
+
 /**
  * Runs a query that selects a JSON column named `data`, and parses it. The rows cross the native
  * bridge as one string, which is much faster than one object a row.
@@ -15,7 +22,7 @@ export async function selectJson<Value>(
     `SELECT group_concat(data) AS items FROM (${query})`,
     parameters,
   );
-  return JSON.parse(`[${row?.items ?? ''}]`);
+  return parseItems(row?.items);
 }
 
 /** Returns the stored records among `ids`, deleted or not, in no particular order. */
@@ -39,21 +46,41 @@ export async function getLiveRecord<C extends Collection>(
   return record ?? null;
 }
 
-function selectTourChildren<Child>(
-  connection: Connection,
-  collection: 'places' | 'waypoints',
-  tourId: string,
-): Promise<Child[]> {
-  const query = `SELECT data FROM ${collection} WHERE tour_id = ? AND NOT deleted`;
-  return selectJson(connection, query, [tourId]);
+export async function getTourPlaces(connection: Connection, tourId: string): Promise<Place[]> {
+  const query = 'SELECT data FROM places WHERE tour_id = ? AND NOT deleted';
+  return (await selectJson<Place>(connection, query, [tourId])).sort(comparePlaces);
 }
 
-export async function getTourPlaces(connection: Connection, tourId: string): Promise<Place[]> {
-  return (await selectTourChildren<Place>(connection, 'places', tourId)).sort(comparePlaces);
+/** Reads in pages, because parsing a long tour at once would block the JavaScript thread. */
+async function getTourWaypoints(
+  connection: Connection,
+  tourId: string,
+  checkpoint?: () => Promise<void>,
+): Promise<Waypoint[]> {
+  const waypoints: Waypoint[] = [];
+  let afterRowId = 0;
+  while (true) {
+    const [row] = await connection.getAll<{ items: string | null; lastRowId: number }>(
+      `SELECT group_concat(data) AS items, max(rowid) AS lastRowId FROM (
+         SELECT rowid, data FROM waypoints WHERE tour_id = ? AND rowid > ? AND NOT deleted
+         ORDER BY rowid LIMIT ${WAYPOINT_PAGE_SIZE}
+       )`,
+      [tourId, afterRowId],
+    );
+    const page = parseItems<Waypoint>(row?.items);
+    waypoints.push(...page);
+    if (!row || page.length < WAYPOINT_PAGE_SIZE) return waypoints;
+    afterRowId = row.lastRowId;
+    await checkpoint?.();
+  }
 }
 
 /** Ignores whether the tour itself is deleted, so that restoring it needs no new derivation. */
-export async function getRoute(connection: Connection, tourId: string): Promise<Leg[]> {
+export async function getRoute(
+  connection: Connection,
+  tourId: string,
+  checkpoint?: () => Promise<void>,
+): Promise<Leg[]> {
   const places = await getTourPlaces(connection, tourId);
-  return buildRoute(places, await selectTourChildren<Waypoint>(connection, 'waypoints', tourId));
+  return buildRoute(places, await getTourWaypoints(connection, tourId, checkpoint));
 }

@@ -40,6 +40,18 @@ async function markChangedRecords(
   );
 }
 
+async function upsertRows(
+  transaction: Transaction,
+  collection: Collection,
+  records: readonly LogRecord[],
+): Promise<void> {
+  await transaction.run(
+    `INSERT INTO ${collection} (id, data) SELECT value ->> 'id', value FROM json_each(?)
+     WHERE true ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
+    [JSON.stringify(records)],
+  );
+}
+
 /** Writes records as they are on the server: it neither stamps nor queues them. */
 export async function storeRemoteRecords(
   transaction: Transaction,
@@ -52,11 +64,7 @@ export async function storeRemoteRecords(
         collection,
         batch.map((record) => record.id),
       );
-      await transaction.run(
-        `INSERT INTO ${collection} (id, data) SELECT value ->> 'id', value FROM json_each(?)
-         WHERE true ON CONFLICT (id) DO UPDATE SET data = excluded.data`,
-        [JSON.stringify(batch)],
-      );
+      await upsertRows(transaction, collection, batch);
     }
   }
   const routePoints = [...(records.places ?? []), ...(records.waypoints ?? [])];
@@ -84,6 +92,29 @@ export async function storeLocalRecords(
     }
   }
   await storeRemoteRecords(transaction, records);
+}
+
+/**
+ * Does what `storeLocalRecords` does for records of new tours, whose ids no row has, and so looks
+ * nothing up. The caller must store the summary of each tour.
+ */
+export async function insertNewRecords(
+  transaction: Transaction,
+  records: Partial<RecordSet>,
+): Promise<void> {
+  for (const collection of COLLECTIONS) {
+    for (const batch of splitIntoBatches<LogRecord>(records[collection] ?? [], BATCH_SIZE)) {
+      await upsertRows(transaction, collection, batch);
+      // With OR IGNORE the statement cannot fail halfway, so SQLite keeps no journal for it.
+      await transaction.run(
+        'INSERT OR IGNORE INTO outbox (collection, record_id) SELECT ?, value FROM json_each(?)',
+        [collection, JSON.stringify(batch.map((record) => record.id))],
+      );
+    }
+  }
+  await updateSearchIndex(transaction, records);
+  transaction.markChanged(LOGBOOK_TOPIC);
+  transaction.markChanged(OUTBOX_TOPIC);
 }
 
 /**

@@ -1,7 +1,11 @@
 import { extendBounds } from '../domain/geo/bounds';
 import type { LatLon } from '../domain/geo/coordinates';
 import type { Leg } from '../domain/route/route';
-import { summarizeRoute, type RouteOutline, type TourSummary } from '../domain/route/summary';
+import {
+  summarizeRouteInSteps,
+  type RouteOutline,
+  type TourSummary,
+} from '../domain/route/summary';
 import type { Connection, Transaction } from './database';
 import { getRoute, selectJson } from './recordReader';
 import { getRouteTopic, LOGBOOK_TOPIC } from './topics';
@@ -49,8 +53,10 @@ export async function storeTourSummary(
   transaction: Transaction,
   tourId: string,
   legs: readonly Leg[],
+  checkpoint?: () => Promise<void>,
 ): Promise<void> {
-  const { distanceM, placeCount, sketch, bounds, overview, line } = summarizeRoute(legs);
+  const summary = await summarizeRouteInSteps(legs, checkpoint);
+  const { distanceM, placeCount, sketch, bounds, overview, line } = summary;
   await transaction.run('INSERT OR REPLACE INTO tour_summaries VALUES (?, ?, ?, ?)', [
     tourId,
     distanceM,
@@ -67,14 +73,25 @@ export async function storeTourSummary(
   transaction.markChanged(LOGBOOK_TOPIC);
 }
 
-export async function refreshTour(transaction: Transaction, tourId: string): Promise<void> {
-  await storeTourSummary(transaction, tourId, await getRoute(transaction, tourId));
+/** Awaits `checkpoint` between the steps of a long route, so that the caller can yield or abort. */
+export async function refreshTour(
+  transaction: Transaction,
+  tourId: string,
+  checkpoint?: () => Promise<void>,
+): Promise<void> {
+  const legs = await getRoute(transaction, tourId, checkpoint);
+  await storeTourSummary(transaction, tourId, legs, checkpoint);
 }
 
 /** Leaves other stale tours to the sync or recording that changed them, so that a save is quick. */
-export async function refreshChangedTours(transaction: Transaction): Promise<void> {
+export async function refreshChangedTours(
+  transaction: Transaction,
+  checkpoint?: () => Promise<void>,
+): Promise<void> {
   for (const tourId of await listStaleTourIds(transaction)) {
-    if (transaction.hasChanged(getRouteTopic(tourId))) await refreshTour(transaction, tourId);
+    if (transaction.hasChanged(getRouteTopic(tourId))) {
+      await refreshTour(transaction, tourId, checkpoint);
+    }
   }
 }
 

@@ -1,6 +1,12 @@
 import recordCases from '../../server/tests/record_cases.json';
 import { buildPlace, buildTour } from '../../test/factories';
-import { findFieldErrors, getFormErrors, RECORD_SCHEMAS, tourFieldsSchema } from './schemas';
+import {
+  findFieldErrors,
+  getFormErrors,
+  isInstant,
+  RECORD_SCHEMAS,
+  tourFieldsSchema,
+} from './schemas';
 
 function expandValue(value) {
   if (value?.count === undefined) {
@@ -35,3 +41,21 @@ test('getFormErrors puts an end before the start on the end date', () => {
     endDate: 'The end can’t be before the start.',
   });
 });
+
+test.each(['0001-01-01T00:00:00.000Z', '2024-02-29T12:00:00.000Z', '9999-12-31T23:59:59.999Z'])(
+  'isInstant accepts %s',
+  (value) => expect(isInstant(value)).toBe(true),
+);
+
+test.each([
+  '0000-01-01T00:00:00.000Z',
+  '2024-00-01T00:00:00.000Z',
+  '2024-13-01T00:00:00.000Z',
+  '2024-01-00T00:00:00.000Z',
+  '2024-01-32T00:00:00.000Z',
+  '2023-02-29T00:00:00.000Z',
+  '2024-04-31T00:00:00.000Z',
+  '2024-01-01T24:00:00.000Z',
+  '2024-01-01T00:60:00.000Z',
+  '2024-01-01T00:00:60.000Z',
+])('isInstant refuses %s', (value) => expect(isInstant(value)).toBe(false));

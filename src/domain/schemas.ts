@@ -17,7 +17,8 @@ export const LIMITS = {
 const MAX_INTEGER = 2 ** 31 - 1;
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
-const INSTANT_PATTERN = /^(?!0000)\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const INSTANT_PATTERN =
+  /^(?!0000)\d{4}-(?:0[1-9]|1[0-2])-(?!00)\d\dT(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 export function isUuid(value: string): boolean {
   return UUID_PATTERN.test(value);
@@ -36,8 +37,9 @@ export function isSortKey(value: number): boolean {
 }
 
 export function isInstant(value: string): boolean {
-  // Date.parse rolls 30 February over into March, which the round trip reveals.
-  return INSTANT_PATTERN.test(value) && new Date(value).toJSON() === value;
+  if (!INSTANT_PATTERN.test(value)) return false;
+  // Date rolls 30 February over into March. The round trip reveals that, but it is slow.
+  return value.slice(8, 10) <= '28' || new Date(value).toJSON() === value;
 }
 
 function isCalendarDate(value: string): boolean {

@@ -18,6 +18,7 @@ import {
   type Size,
   type Viewport,
 } from '../../../src/domain/map/viewport';
+import { registerControls } from '../../controls';
 import { BaseLayer } from './BaseLayer';
 import { createCanvasContext, getImagery } from './imagery';
 import { OverlayLayer } from './OverlayLayer';
@@ -25,6 +26,10 @@ import { getVisibleTiles } from './tiles';
 import { useMapGestures } from './useMapGestures';
 
 const SNAPSHOT_SCALE = 2;
+
+// A phone's map draws its tiles on another thread, so the benchmark of the screens hides them.
+let showsTiles = true;
+registerControls('App', { hideMapTiles: { run: () => void (showsTiles = false) } });
 
 function transformCamera(
   viewport: Viewport,
@@ -112,7 +117,9 @@ function MeasuredMapView({
       style={surfaceStyle}
       {...gestureHandlers}
     >
-      <BaseLayer viewport={viewport} tileZoom={Math.round(camera.zoom)} mapStyle={mapStyle} />
+      {showsTiles && (
+        <BaseLayer viewport={viewport} tileZoom={Math.round(camera.zoom)} mapStyle={mapStyle} />
+      )}
       <OverlayLayer
         viewport={viewport}
         lines={props.lines ?? []}

@@ -22,6 +22,7 @@ CREATE TABLE places (
   data TEXT NOT NULL
 );
 CREATE INDEX places_by_tour ON places (tour_id);
+CREATE INDEX deleted_places ON places (updated_at) WHERE deleted;
 
 CREATE TABLE waypoints (
   id TEXT PRIMARY KEY,
@@ -31,6 +32,7 @@ CREATE TABLE waypoints (
   data TEXT NOT NULL
 );
 CREATE INDEX waypoints_by_tour ON waypoints (tour_id);
+CREATE INDEX deleted_waypoints ON waypoints (updated_at) WHERE deleted;
 
 CREATE TABLE diary (
   id TEXT PRIMARY KEY,
@@ -42,6 +44,7 @@ CREATE TABLE diary (
 );
 CREATE INDEX diary_by_tour ON diary (tour_id);
 CREATE INDEX diary_by_place ON diary (place_id);
+CREATE INDEX deleted_diary ON diary (updated_at) WHERE deleted;
 
 CREATE VIEW live_tours AS SELECT * FROM tours WHERE NOT deleted;
 

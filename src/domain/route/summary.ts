@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../batches';
 import { getBounds, type Bounds } from '../geo/bounds';
 import { unwrapLongitudes, type LatLon } from '../geo/coordinates';
 import { getLineLengthM } from '../geo/distance';
@@ -10,6 +11,7 @@ import { getRoutePoints, type Leg } from './route';
 const MAX_LINE_VERTEX_COUNT = 500;
 const MAX_OVERVIEW_VERTEX_COUNT = 32;
 const SKETCH_SIZE = 100;
+const POINTS_PER_STEP = 3000;
 
 export interface RouteSummary {
   distanceM: number;
@@ -27,6 +29,11 @@ export interface RouteOutline {
 }
 
 export type TourSummary = Tour & RouteSummary;
+
+/** What the points of a route that have been passed so far add up to. */
+type RouteTrace = Pick<RouteSummary & RouteOutline, 'distanceM' | 'bounds' | 'line'>;
+
+const EMPTY_TRACE: RouteTrace = { distanceM: 0, bounds: null, line: [] };
 
 /** Returns the line that every view draws: great circles, taking the short way over 180°. */
 export function getDrawnLine(points: readonly LatLon[]): LatLon[] {
@@ -46,17 +53,42 @@ function createSketch(vertices: LatLon[]): string {
     .join(' ');
 }
 
-export function summarizeRoute(legs: readonly Leg[]): RouteSummary & RouteOutline {
-  const points = getRoutePoints(legs);
-  const drawnLine = getDrawnLine(points);
-  const line = simplifyLine(drawnLine, MAX_LINE_VERTEX_COUNT);
-  const overview = simplifyLine(line, MAX_OVERVIEW_VERTEX_COUNT);
+function extendTrace({ distanceM, bounds, line }: RouteTrace, points: LatLon[]): RouteTrace {
+  // The line ends at the previous point, whose unwrapped longitude the new vertices continue.
+  const joinedPoints = [...line.slice(-1), ...points];
+  const vertices = getDrawnLine(joinedPoints);
+  const corners = bounds
+    ? [
+        { lat: bounds.south, lon: bounds.west },
+        { lat: bounds.north, lon: bounds.east },
+      ]
+    : [];
   return {
-    distanceM: getLineLengthM(points),
-    placeCount: legs.length - 1,
-    sketch: createSketch(overview),
-    bounds: getBounds(drawnLine),
-    line,
-    overview,
+    distanceM: distanceM + getLineLengthM(joinedPoints),
+    bounds: getBounds([...corners, ...vertices]),
+    line: simplifyLine([...line.slice(0, -1), ...vertices], MAX_LINE_VERTEX_COUNT),
   };
+}
+
+function summarizeTrace(trace: RouteTrace, legs: readonly Leg[]): RouteSummary & RouteOutline {
+  const overview = simplifyLine(trace.line, MAX_OVERVIEW_VERTEX_COUNT);
+  return { ...trace, placeCount: legs.length - 1, sketch: createSketch(overview), overview };
+}
+
+export function summarizeRoute(legs: readonly Leg[]): RouteSummary & RouteOutline {
+  const batches = splitIntoBatches(getRoutePoints(legs), POINTS_PER_STEP);
+  return summarizeTrace(batches.reduce(extendTrace, EMPTY_TRACE), legs);
+}
+
+/** Gives the result of `summarizeRoute`, and awaits `checkpoint` between steps of bounded size. */
+export async function summarizeRouteInSteps(
+  legs: readonly Leg[],
+  checkpoint?: () => Promise<void>,
+): Promise<RouteSummary & RouteOutline> {
+  let trace = EMPTY_TRACE;
+  for (const points of splitIntoBatches(getRoutePoints(legs), POINTS_PER_STEP)) {
+    await checkpoint?.();
+    trace = extendTrace(trace, points);
+  }
+  return summarizeTrace(trace, legs);
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { createSqlJsDriver, createTestDatabase } from '../../../test/database';
-import { buildPlace } from '../../../test/factories';
+import { buildPlace, buildWaypoint } from '../../../test/factories';
 import { dumpTables, exportRecords, importCopies, mergeRecords } from '../../../test/transfer';
 import { buildExportFile, buildTourFixture } from '../../../test/transferFixtures';
 import { openDatabase } from '../../db/database';
-import { getRecords } from '../../db/recordReader';
+import { getRecords, getRoute } from '../../db/recordReader';
+import { searchTourIds } from '../../db/search';
 import { getTourSummary, listTourSummaries } from '../../db/tourSummaries';
 import { deleteRecord } from '../edits';
 import { updateTour } from '../tours';
@@ -38,6 +39,34 @@ describe('importAsNew', () => {
 
     const [first, second] = await listTourSummaries(database);
     expect(second).toEqual({ ...first, id: expect.any(String) });
+  });
+
+  test('queues every copy for sync', async () => {
+    const database = await createTestDatabase();
+
+    await importCopies(database, records);
+
+    expect(await database.getAll('SELECT base FROM outbox')).toEqual(Array(7).fill({ base: null }));
+  });
+
+  test('makes the copy searchable', async () => {
+    const database = await createTestDatabase();
+
+    await importCopies(database, changeTour({ name: 'Marmots' }));
+
+    expect(await searchTourIds(database, ['marmot'])).toHaveLength(1);
+  });
+
+  test('keeps the order of waypoints with an equal seq', async () => {
+    const database = await createTestDatabase();
+    const ids = Array.from({ length: 20 }, () => randomUUID()).sort();
+    const waypoints = ids.map((id, lat) => buildWaypoint({ id, tourId: tour.id, seq: 0, lat }));
+
+    await importCopies(database, { ...records, waypoints: [...waypoints].reverse() });
+
+    const [copy] = await listTourSummaries(database);
+    const copies = (await getRoute(database, copy.id)).flatMap((leg) => leg.waypoints);
+    expect(copies.map(({ lat }) => lat)).toEqual(waypoints.map(({ lat }) => lat));
   });
 
   test('maps an afterPlaceId that names no place to one new id', async () => {

@@ -1,16 +1,17 @@
 import { runBulkTransaction } from '../../db/bulkTransaction';
 import type { Database, Transaction } from '../../db/database';
-import { storeLocalRecords } from '../../db/recordWriter';
-import { getRouteTopic } from '../../db/topics';
-import { listStaleTourIds, refreshTour } from '../../db/tourSummaries';
+import { insertNewRecords, storeLocalRecords } from '../../db/recordWriter';
+import { refreshChangedTours, storeTourSummary } from '../../db/tourSummaries';
 import { countRecords, sumCounts } from '../../domain/exportFormat';
 import type { RecordSet } from '../../domain/records';
+import { buildRoute } from '../../domain/route/route';
 import { createCheckpoint, type Checkpoint, type TaskOptions } from '../progress';
 import { copyRecords } from './copyRecords';
 import {
   addRecord,
   countTourRecords,
   createRecordSet,
+  groupByTour,
   joinTours,
   listBatches,
   type ImportContent,
@@ -29,12 +30,26 @@ async function storeChanges(
     await storeLocalRecords(transaction, { [collection]: batch });
     await checkpoint(batch.length);
   }
-  for (const tourId of await listStaleTourIds(transaction)) {
-    // Other tours are left to the sync or recording that changed them.
-    if (transaction.hasChanged(getRouteTopic(tourId))) await refreshTour(transaction, tourId);
-    await checkpoint(0);
-  }
+  await refreshChangedTours(transaction, () => checkpoint(0));
   await checkpoint(sourceCount - sumCounts(countRecords(changes)));
+}
+
+/** `records` holds whole tours with new ids, so their routes need not be read back. */
+async function storeNewTours(
+  transaction: Transaction,
+  records: RecordSet,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  for (const { collection, batch } of listBatches(records)) {
+    await insertNewRecords(transaction, { [collection]: batch });
+    await checkpoint(batch.length);
+  }
+  const uncountedCheckpoint = (): Promise<void> => checkpoint(0);
+  const content = await groupByTour(records, uncountedCheckpoint);
+  for (const { tours, places, waypoints } of content.tours) {
+    const legs = buildRoute(places, waypoints);
+    await storeTourSummary(transaction, tours[0].id, legs, uncountedCheckpoint);
+  }
 }
 
 /** Adds copies of `tours` in one transaction, and returns the ids of the new tours. */
@@ -48,7 +63,7 @@ export function importAsNew(
     const tourIds: string[] = [];
     for (const records of joinTours(tours)) {
       const copies = await copyRecords(records, options.createId, checkpoint);
-      await storeChanges(transaction, copies, sumCounts(countRecords(records)), checkpoint);
+      await storeNewTours(transaction, copies, checkpoint);
       tourIds.push(...copies.tours.map((tour) => tour.id));
     }
     return tourIds;
@@ -63,9 +78,7 @@ export function importNewTours(
 ): Promise<string[]> {
   return runBulkTransaction(database, async (transaction) => {
     const checkpoint = createCheckpoint(sumCounts(countTourRecords(tours)), options);
-    for (const records of joinTours(tours)) {
-      await storeChanges(transaction, records, sumCounts(countRecords(records)), checkpoint);
-    }
+    for (const records of joinTours(tours)) await storeNewTours(transaction, records, checkpoint);
     return tours.map((records) => records.tours[0].id);
   });
 }
