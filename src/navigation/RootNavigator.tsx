@@ -1,9 +1,21 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList, RouteName } from './routes';
 
 const Stack = createStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  title: 'Wendlog',
+  cardStyle: { flex: 1 },
+  // A covered screen must keep its native views. Android stops a detached map and later restores
+  // its old camera; under reduced motion, iOS destroys the map and every scroll position.
+  detachPreviousScreen: Platform.select({ android: false, ios: false }),
+  // With the default of 50 points, a pan across a map or a photo often closes the screen.
+  gestureResponseDistance: 24,
+};
 
 /** `getComponent` defers each screen's modules (charts, camera, maps) until its first visit. */
 export function RootNavigator({ initialRouteName }: { initialRouteName: RouteName }) {
@@ -11,7 +23,7 @@ export function RootNavigator({ initialRouteName }: { initialRouteName: RouteNam
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
-      screenOptions={{ headerShown: false, title: 'Wendlog', cardStyle: { flex: 1 }, animation }}
+      screenOptions={{ ...SCREEN_OPTIONS, animation }}
     >
       <Stack.Screen
         name="SignIn"
