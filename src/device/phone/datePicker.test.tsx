@@ -38,19 +38,26 @@ function confirmNativeValue(date) {
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 }
 
-test('opens at initialValue in the local time zone', () => {
+test('opens a date at local noon, where an error in the offset cannot change the day', () => {
   openDialog('date', '2024-12-03');
 
-  expect(getNativeProps()).toMatchObject({ mode: 'date', value: new Date(2024, 11, 3) });
+  expect(getNativeProps()).toMatchObject({ mode: 'date', value: new Date(2024, 11, 3, 12) });
+});
+
+test("opens a time in UTC, which does not depend on the device's zone", () => {
+  openDialog('time', '08:30');
+
+  const { timeZoneName, value } = getNativeProps();
+  expect([timeZoneName, value.getUTCHours(), value.getUTCMinutes()]).toEqual(['UTC', 8, 30]);
 });
 
 test.each([
-  ['date', '2024-12-03', '2024-12-31'],
-  ['time', '12:00', '23:45'],
-])('confirms a %s without a time zone', (mode, initialValue, expected) => {
+  ['date', '2024-12-03', new Date(2024, 11, 31, 12), '2024-12-31'],
+  ['time', '12:00', new Date('2001-01-01T23:45:00Z'), '23:45'],
+])('confirms a %s without a time zone', (mode, initialValue, pickedDate, expected) => {
   const { onConfirm } = openDialog(mode, initialValue);
 
-  confirmNativeValue(new Date(2024, 11, 31, 23, 45));
+  confirmNativeValue(pickedDate);
 
   expect(onConfirm).toHaveBeenCalledWith(expected);
 });

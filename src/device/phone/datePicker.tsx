@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -8,21 +8,36 @@ import { Sheet } from '../../components/Sheet';
 import { colors } from '../../config/theme';
 import type { DatePicker, DatePickerDialogProps, DatePickerMode } from '../datePicker';
 
-const VALUE_PATTERNS: Record<DatePickerMode, string> = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-
-// No time zone changes its offset on this day, so every time of day exists on it.
-const TIME_REFERENCE_DATE = new Date(2001, 0, 10);
-
-function parseValue(value: string, mode: DatePickerMode): Date {
-  return parse(value, VALUE_PATTERNS[mode], TIME_REFERENCE_DATE);
+interface ValueCodec {
+  /** The zone in which the picker shows a `Date`. Undefined is the device's. */
+  timeZoneName?: string;
+  parseValue: (value: string) => Date;
+  formatValue: (date: Date) => string;
 }
 
+// Hermes applies today's standard offset to every date, while the picker knows the zone's history.
+// Where the offset has changed, as in Turkey or Russia, their local times differ by hours. A time
+// is therefore exchanged in UTC, and a date at noon, which keeps the picker's mark on today right.
+const CODECS: Record<DatePickerMode, ValueCodec> = {
+  date: {
+    parseValue: (value) => new Date(`${value}T12:00:00`),
+    formatValue: (date) => format(date, 'yyyy-MM-dd'),
+  },
+  time: {
+    timeZoneName: 'UTC',
+    parseValue: (value) => new Date(`2001-01-01T${value}:00Z`),
+    formatValue: (date) => date.toISOString().slice(11, 16),
+  },
+};
+
 function AndroidDialog({ mode, initialValue, onConfirm, onCancel }: DatePickerDialogProps): null {
+  const { timeZoneName, parseValue, formatValue } = CODECS[mode];
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
-      value: parseValue(initialValue, mode),
-      onValueChange: (_event, date) => onConfirm(format(date, VALUE_PATTERNS[mode])),
+      timeZoneName,
+      value: parseValue(initialValue),
+      onValueChange: (_event, date) => onConfirm(formatValue(date)),
       onDismiss: onCancel,
       onError: onCancel,
     }),
@@ -32,17 +47,19 @@ function AndroidDialog({ mode, initialValue, onConfirm, onCancel }: DatePickerDi
 }
 
 function IosDialog({ mode, title, initialValue, onConfirm, onCancel }: DatePickerDialogProps) {
-  const [date, setDate] = useState(() => parseValue(initialValue, mode));
+  const { timeZoneName, parseValue, formatValue } = CODECS[mode];
+  const [date, setDate] = useState(() => parseValue(initialValue));
   return (
     <Sheet
       isOpen
       title={title}
       onClose={onCancel}
-      footer={<Button label="Done" onPress={() => onConfirm(format(date, VALUE_PATTERNS[mode]))} />}
+      footer={<Button label="Done" onPress={() => onConfirm(formatValue(date))} />}
     >
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
+        timeZoneName={timeZoneName}
         value={date}
         onValueChange={(_event, nextDate) => setDate(nextDate)}
         themeVariant="dark"
