@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
+import { PermissionsAndroid, Platform } from 'react-native';
 
 import { LOCATION_TASK_NAME, phoneLocation, toFix } from './location';
 
@@ -7,10 +9,20 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(async () => true),
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
+  requestBackgroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(async () => false),
   stopLocationUpdatesAsync: jest.fn(),
 }));
+
+const isAndroid = Platform.OS === 'android';
+const HIKE_REQUEST = { intervalS: 15, minMoveM: 25, tourType: 'hike' };
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  jest.spyOn(PermissionsAndroid, 'request').mockClear().mockResolvedValue('denied');
+});
 
 test('getAccess tells a permission that can be asked for from a blocked one', async () => {
   Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
@@ -30,6 +42,32 @@ test.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }
   },
 );
 
+test('a refused background prompt can be repeated only on Android', async () => {
+  const response = { granted: false, canAskAgain: true };
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getBackgroundPermissionsAsync.mockResolvedValueOnce(response);
+
+  await phoneLocation.requestPermission('background');
+
+  expect((await phoneLocation.getAccess()).background).toBe(isAndroid ? 'askable' : 'blocked');
+});
+
+test('startUpdates asks once for the notification permission, on Android only', async () => {
+  await phoneLocation.startUpdates(HIKE_REQUEST);
+  await phoneLocation.startUpdates(HIKE_REQUEST);
+
+  const expectedCalls = isAndroid ? [['android.permission.POST_NOTIFICATIONS']] : [];
+  expect(PermissionsAndroid.request.mock.calls).toEqual(expectedCalls);
+});
+
+test('startUpdates does not ask for the notification permission before Android 13', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+
+  await phoneLocation.startUpdates(HIKE_REQUEST);
+
+  expect(PermissionsAndroid.request).not.toHaveBeenCalled();
+});
+
 test('startUpdates sizes the request to the interval and the distance', async () => {
   await phoneLocation.startUpdates({ intervalS: 60, minMoveM: 200, tourType: 'car' });
 
@@ -40,7 +78,7 @@ test('startUpdates sizes the request to the interval and the distance', async ()
 });
 
 test('startUpdates keeps running in the background, and shows it', async () => {
-  await phoneLocation.startUpdates({ intervalS: 15, minMoveM: 25, tourType: 'hike' });
+  await phoneLocation.startUpdates(HIKE_REQUEST);
 
   expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
     pausesUpdatesAutomatically: false,

@@ -1,5 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import { colors } from '../../config/theme';
 import type { Fix } from '../../domain/recording/fix';
@@ -7,6 +8,10 @@ import type { TourType } from '../../domain/records';
 import type { LocationDevice, PermissionState } from '../location';
 
 export const LOCATION_TASK_NAME = 'wendlog-recording';
+
+const BACKGROUND_REQUESTED_KEY = 'background-location-requested';
+const NOTIFICATION_REQUESTED_KEY = 'notification-permission-requested';
+const ANDROID_13_API_LEVEL = 33;
 
 const ACTIVITY_TYPES: Record<TourType, Location.ActivityType> = {
   car: Location.ActivityType.AutomotiveNavigation,
@@ -30,33 +35,56 @@ function toPermissionState({ granted, canAskAgain }: Location.PermissionResponse
   return canAskAgain ? 'askable' : 'blocked';
 }
 
+/** iOS shows this prompt only once, which expo-location forgets at each launch. */
+async function getBackgroundState(): Promise<PermissionState> {
+  const state = toPermissionState(await Location.getBackgroundPermissionsAsync());
+  if (Platform.OS !== 'ios' || state !== 'askable') return state;
+  return (await AsyncStorage.getItem(BACKGROUND_REQUESTED_KEY)) ? 'blocked' : 'askable';
+}
+
+/**
+ * Without this permission, Android 13 and later record but hide the notification. It asks only
+ * once, because closing the prompt returns the app to the foreground, which restarts the updates.
+ */
+async function requestNotificationPermission(): Promise<void> {
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return;
+  if (await AsyncStorage.getItem(NOTIFICATION_REQUESTED_KEY)) return;
+  await AsyncStorage.setItem(NOTIFICATION_REQUESTED_KEY, 'true');
+  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+}
+
 export const phoneLocation: LocationDevice = {
   async getAccess() {
     const [isServiceEnabled, foreground, background] = await Promise.all([
       Location.hasServicesEnabledAsync(),
       Location.getForegroundPermissionsAsync(),
-      Location.getBackgroundPermissionsAsync(),
+      getBackgroundState(),
     ]);
     return {
       isServiceEnabled,
       isPrecise:
         foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
       foreground: toPermissionState(foreground),
-      background: toPermissionState(background),
+      background,
     };
   },
 
   async requestPermission(scope) {
-    if (scope === 'foreground') await Location.requestForegroundPermissionsAsync();
-    else await Location.requestBackgroundPermissionsAsync();
+    if (scope === 'foreground') {
+      await Location.requestForegroundPermissionsAsync();
+    } else {
+      await Location.requestBackgroundPermissionsAsync();
+      await AsyncStorage.setItem(BACKGROUND_REQUESTED_KEY, 'true');
+    }
   },
 
   async getCurrentFix() {
     return toFix(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
   },
 
-  startUpdates({ intervalS, minMoveM, tourType }) {
-    return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+  async startUpdates({ intervalS, minMoveM, tourType }) {
+    await requestNotificationPermission();
+    await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       // Balanced accuracy leaves GPS off on Android, which yields nothing usable outside towns.
       accuracy: Location.Accuracy.High,
       timeInterval: intervalS * 1000,

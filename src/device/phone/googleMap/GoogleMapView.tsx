@@ -111,7 +111,7 @@ function MeasuredMapView({
       mapType={mapStyle}
       customMapStyle={mapStyle === 'standard' ? STANDARD_MAP_STYLE : DEFAULT_MAP_STYLE}
       initialCamera={toGoogleCamera(initialCamera)}
-      // On Android, mapPadding dereferences a null map between layout and onMapReady.
+      // Android can lose a padding that arrives before the map has been laid out.
       mapPadding={isReady ? { top, bottom, left: 0, right: 0 } : undefined}
       rotateEnabled={false}
       pitchEnabled={false}
