@@ -48,8 +48,12 @@ const android: ExpoConfig['android'] = {
     monochromeImage: './assets/monochrome-icon.png',
     backgroundColor: BACKGROUND_COLOR,
   },
-  // expo-task-manager schedules persisted jobs, which need this, and does not declare it.
-  permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+  permissions: [
+    // expo-location shows a notification while it records, and does not declare this.
+    'android.permission.POST_NOTIFICATIONS',
+    // expo-task-manager schedules persisted jobs, which need this, and does not declare it.
+    'android.permission.RECEIVE_BOOT_COMPLETED',
+  ],
   blockedPermissions: [
     'android.permission.SYSTEM_ALERT_WINDOW',
     'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -101,7 +105,8 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
       recordAudioAndroid: false,
     },
   ],
-  ['expo-secure-store', { faceIDPermission: false }],
+  ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+  './plugins/withAndroidBackup',
   'expo-localization',
   'expo-sqlite',
 ];

@@ -81,6 +81,7 @@ describe('Android', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
+      'POST_NOTIFICATIONS',
       'READ_EXTERNAL_STORAGE',
       'READ_MEDIA_IMAGES',
       'READ_MEDIA_VISUAL_USER_SELECTED',
@@ -94,6 +95,13 @@ describe('Android', () => {
       .flatMap((filter) => filter.data ?? [])
       .map(({ $ }) => $['android:mimeType']);
     expect(mimeTypes).toEqual(expect.arrayContaining(['application/json', 'application/gpx+xml']));
+  });
+
+  test("uses the app's own backup rules, which include the logbook", () => {
+    expect(application.$).toMatchObject({
+      'android:fullBackupContent': '@xml/backup_rules',
+      'android:dataExtractionRules': '@xml/data_extraction_rules',
+    });
   });
 
   test('does not enable cleartext traffic', () => {
