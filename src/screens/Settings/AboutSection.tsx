@@ -28,7 +28,7 @@ export function AboutSection() {
         <ListRow
           icon="shield-lock-outline"
           title="Private by design"
-          subtitle="No adverts and no analytics. Your photos never leave this phone."
+          subtitle="Wendlog has no adverts or analytics, and your photos never leave this phone. Maps load from Google."
         />
         <ListRow icon="heart-outline" title="Credits" onPress={() => setIsCreditsSheetOpen(true)} />
         <ListRow icon="information-outline" title="Version" value={Constants.expoConfig?.version} />

@@ -13,12 +13,11 @@ export function RecordingSection() {
   const { waypointIntervalS, waypointMinMoveM, unit } = useSettingsStore();
   return (
     <>
-      <SectionHeading title="Recording" detail="From the next start" />
+      <SectionHeading title="Recording" detail="Between points" />
       <Card variant="list">
         <ListRow
           icon="timer-outline"
           title="Interval"
-          subtitle="Between waypoints"
           trailing={
             <Stepper
               label="Waypoint interval"
@@ -31,8 +30,7 @@ export function RecordingSection() {
         />
         <ListRow
           icon="map-marker-distance"
-          title="Step"
-          subtitle="The least you move"
+          title="Distance"
           trailing={
             <Stepper
               label="Waypoint step"

@@ -52,7 +52,7 @@ export function FailedRecords() {
 
   return (
     <>
-      <SectionHeading title="Couldn’t sync" detail="Edit one to send it again" />
+      <SectionHeading title="Couldn’t sync" />
       <Card variant="list">
         {failures.map(({ collection, record, reason }) => (
           <ListRow
@@ -65,9 +65,10 @@ export function FailedRecords() {
           />
         ))}
       </Card>
-      {failedCount > MAX_ROW_COUNT && (
-        <Text variant="metadata">And {formatNumber(failedCount - MAX_ROW_COUNT)} more</Text>
-      )}
+      <Text variant="metadata" align="center">
+        {failedCount > MAX_ROW_COUNT && `And ${formatNumber(failedCount - MAX_ROW_COUNT)} more. `}
+        Edit one to send it again.
+      </Text>
     </>
   );
 }
