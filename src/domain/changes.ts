@@ -19,7 +19,7 @@ export function isSameValue(left: unknown, right: unknown): boolean {
 }
 
 /** Fields that only make sense together, so that an edit or a merge takes both or neither. */
-export const FIELD_PAIRS: readonly (readonly string[])[] = [
+const FIELD_PAIRS: readonly (readonly string[])[] = [
   ['startDate', 'endDate'],
   ['arrivedAt', 'leftAt'],
   ['lat', 'lon'],

@@ -56,7 +56,7 @@ export function ActiveRecording({ recording, onStop }: ActiveRecordingProps) {
         <RecordingDot size={20} />
         <View style={styles.texts}>
           <Text variant="row">Recording · {formatDuration(elapsedMs)}</Text>
-          <Text variant="metadata" numberOfLines={1}>
+          <Text variant="metadata" numberOfLines={2}>
             {progressText}
           </Text>
         </View>

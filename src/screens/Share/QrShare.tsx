@@ -7,6 +7,7 @@ import { colors, radii, spacing } from '../../config/theme';
 import { countRecords } from '../../domain/exportFormat';
 import type { RecordSet } from '../../domain/records';
 import { formatRecordCounts, joinPhrases } from '../../format/recordCounts';
+import { hasNotes } from '../../services/export/tourRecords';
 import type { QrContent } from '../../services/qrPayload';
 
 const MAX_CARD_SIZE = 400;
@@ -16,10 +17,6 @@ const QUIET_ZONE_SHARE = 0.065;
 
 function listContent(records: RecordSet): string[] {
   return formatRecordCounts({ ...countRecords(records), tours: 0 });
-}
-
-function hasText({ tours, places, diary }: RecordSet): boolean {
-  return diary.length > 0 || [...tours, ...places].some((record) => record.notes !== '');
 }
 
 interface QrShareProps {
@@ -32,7 +29,8 @@ export function QrShare({ records, share }: QrShareProps) {
   const cardSize = Math.min(useWindowDimensions().width - 2 * spacing.gutter, MAX_CARD_SIZE);
 
   if (!share) {
-    const hint = hasText(records) ? ' Without diary and notes, it may fit in a code.' : '';
+    const hasText = records.diary.length > 0 || hasNotes(records);
+    const hint = hasText ? ' Without diary and notes, it may fit in a code.' : '';
     const content = joinPhrases(listContent(records)) || 'the whole tour';
     return (
       <EmptyState
@@ -68,7 +66,7 @@ export function QrShare({ records, share }: QrShareProps) {
         </Text>
         {share.records.waypoints.length < records.waypoints.length && (
           <Text variant="metadata" align="center">
-            {'The recorded path doesn’t fit in a code.\nShare the file to include it.'}
+            The recorded path doesn’t fit in a code. Share&nbsp;the&nbsp;file to include it.
           </Text>
         )}
       </View>

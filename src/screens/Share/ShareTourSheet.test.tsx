@@ -8,12 +8,16 @@ import { useSettingsStore } from '../../stores/settingsStore';
 
 const { tour, start, records } = buildTourFixture();
 
+function findEnabledShareButton() {
+  return screen.findByRole('button', { name: 'Share as file', disabled: false });
+}
+
 async function openSheet(action: string, changes: Partial<RecordSet> = {}) {
   const params = { tourId: tour.id };
   const app = await renderApp({ route: 'TourDetail', params, records: { ...records, ...changes } });
   fireEvent.press(await screen.findByRole('button', { name: 'Tour menu' }));
   fireEvent.press(await screen.findByRole('button', { name: action }));
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Share as file' })).toBeEnabled());
+  await findEnabledShareButton();
   return app;
 }
 
@@ -37,13 +41,21 @@ test('without diary and notes, the file holds neither', async () => {
   const { device } = await openSheet('Export as file');
 
   fireEvent.press(screen.getByRole('switch', { name: /Include diary and notes/ }));
-  fireEvent.press(screen.getByRole('button', { name: 'Share as file' }));
+  fireEvent.press(await findEnabledShareButton());
 
   await waitFor(() => expect(device.files.sharedFiles).toHaveLength(1));
   expect(JSON.parse(device.files.sharedFiles[0]?.text ?? '')).toMatchObject({
     tours: [{ notes: '' }],
     diary: [],
   });
+});
+
+test('the file cannot be shared until the switch has taken effect', async () => {
+  await openSheet('Export as file');
+
+  fireEvent.press(screen.getByRole('switch', { name: /Include diary and notes/ }));
+
+  expect(screen.getByRole('button', { name: 'Share as file' })).toBeDisabled();
 });
 
 test('the switch is remembered', async () => {

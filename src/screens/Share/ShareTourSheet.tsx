@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { Button } from '../../components/Button';
@@ -25,12 +26,12 @@ const FILE_TEXTS = {
   json: {
     subtitle: 'Whoever opens the file gets their own copy.',
     button: 'Share as file',
-    content: 'the route, dates and tags',
+    content: 'route, places, dates and tags',
   },
   gpx: {
     subtitle: 'For a GPS device, or a hiking or cycling app.',
     button: 'Share as GPX',
-    content: 'the route, places and times',
+    content: 'route, places and times',
   },
 };
 
@@ -48,14 +49,19 @@ export function ShareTourSheet({ mode, ...props }: ShareTourSheetProps) {
 function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode: ShareMode }) {
   const { files } = useDevice();
   const includesDiary = useSettingsStore((settings) => settings.includesDiaryInShare);
-  const { data, isPending, refetch } = useDatabaseQuery(
-    [LOGBOOK_TOPIC, 'share', tourId],
-    (database) => readTourRecords(database, tourId),
-    { structuralSharing: false, gcTime: 0 },
-  );
-  const records = useMemo(
-    () => (data && !includesDiary ? removeDiaryAndNotes(data) : data),
-    [data, includesDiary],
+  const {
+    data: records,
+    isPending,
+    isPlaceholderData,
+    refetch,
+  } = useDatabaseQuery(
+    [LOGBOOK_TOPIC, 'share', tourId, includesDiary],
+    async (database) => {
+      const tourRecords = await readTourRecords(database, tourId);
+      return tourRecords && !includesDiary ? removeDiaryAndNotes(tourRecords) : tourRecords;
+    },
+    // The previous records keep the sheet's height while the switch takes effect.
+    { structuralSharing: false, gcTime: 0, placeholderData: keepPreviousData },
   );
   const qrShare = useMemo(
     () => (mode === 'qr' && records ? createQrShare(records) : null),
@@ -75,7 +81,7 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
         label={texts.button}
         icon="export-variant"
         variant={showsCode ? 'secondary' : 'primary'}
-        isDisabled={!records}
+        isDisabled={!records || isPlaceholderData}
         isLoading={task.isRunning}
         onPress={task.start}
       />
@@ -92,6 +98,13 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       footer={
         <>
           {task.errorMessage && <Notice tone="danger" message={task.errorMessage} />}
+          {/* In the footer, so that a code that fills a small screen cannot hide it. */}
+          <SwitchRow
+            title="Include diary and notes"
+            subtitle={`${includesDiary ? 'With' : 'Only'} ${texts.content}`}
+            isOn={includesDiary}
+            onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
+          />
           {footer}
         </>
       }
@@ -102,13 +115,6 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       )}
       {records && mode === 'qr' && <QrShare records={records} share={qrShare} />}
       {records && mode !== 'qr' && <FileShare records={records} format={format} />}
-      <SwitchRow
-        icon="notebook-outline"
-        title="Include diary and notes"
-        subtitle={includesDiary ? `Sent with ${texts.content}` : `Only ${texts.content} are sent`}
-        isOn={includesDiary}
-        onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
-      />
     </Sheet>
   );
 }

@@ -146,16 +146,23 @@ describe('exportTour', () => {
 });
 
 describe('removeDiaryAndNotes', () => {
-  test('leaves no diary text and no notes', () => {
-    expect(JSON.stringify(removeDiaryAndNotes(records))).not.toMatch(/pump|Gate 4|Rain|Café/);
+  test('leaves no diary text and no notes', async () => {
+    expect(JSON.stringify(await removeDiaryAndNotes(records))).not.toMatch(/pump|Gate 4|Rain|Café/);
   });
 
-  test('gives records that never overwrite notes in a merge', async () => {
+  test('gives a tour that erases no notes when it is edited and merged back', async () => {
     const database = await createTestDatabase(records);
-    const tours = [{ ...tour, updatedAt: '2025-01-01T00:00:00.000Z' }];
+    const shared = await removeDiaryAndNotes(records);
+    const tours = [{ ...shared.tours[0], name: 'Renamed', updatedAt: new Date().toISOString() }];
 
-    await mergeRecords(database, removeDiaryAndNotes({ ...records, tours }));
+    await mergeRecords(database, { ...shared, tours });
 
-    expect(await exportRecords(database)).toEqual(records);
+    expect(await readTourRecords(database, tour.id)).toEqual(records);
+  });
+
+  test('keeps the ids of a tour that has no notes', async () => {
+    const tours = [{ ...tour, notes: '' }];
+
+    expect(await removeDiaryAndNotes({ ...records, tours, places: [] })).toMatchObject({ tours });
   });
 });

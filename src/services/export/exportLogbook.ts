@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
-
 import type { Database } from '../../db/database';
 import { listTourSizes, type TourSize } from '../../db/exportQueries';
 import type { Files, OutgoingFile } from '../../device/files';
 import { MAX_FILE_BYTES } from '../../domain/exportFormat';
+import { getToday } from '../../domain/today';
 import { createCheckpoint, type TaskOptions } from '../progress';
 import { createFileName } from './fileName';
 import { TOUR_READERS } from './tourRecords';
@@ -36,7 +35,7 @@ function splitIntoParts(tourSizes: readonly TourSize[], maxFileBytes: number): s
 }
 
 function createPartName(index: number, partCount: number): string {
-  const date = format(new Date(), 'yyyy-MM-dd');
+  const date = getToday();
   const title = partCount === 1 ? date : `${date} part ${index + 1} of ${partCount}`;
   return createFileName(title, 'json');
 }

@@ -1,8 +1,11 @@
 import type { Connection, Database } from '../../db/database';
 import { listLiveTourDiary, listLiveTourPlaces } from '../../db/exportQueries';
 import { getLiveRecord, getRoute } from '../../db/recordReader';
-import { UNKNOWN_INSTANT, type Place, type RecordSet, type Tour } from '../../domain/records';
+import { createId } from '../../device/createId';
+import type { RecordSet } from '../../domain/records';
 import { resolveWaypoints } from '../../domain/route/route';
+import { copyRecords } from '../import/copyRecords';
+import { createCheckpoint } from '../progress';
 
 type TourReaders = {
   [C in keyof RecordSet]: (connection: Connection, tourId: string) => Promise<RecordSet[C]>;
@@ -33,11 +36,22 @@ export function readTourRecords(database: Database, tourId: string): Promise<Rec
   });
 }
 
-/** The oldest `updatedAt` loses every merge, so the blanked notes never replace the real ones. */
-function removeNotes<Item extends Tour | Place>(record: Item): Item {
-  return record.notes === '' ? record : { ...record, notes: '', updatedAt: UNKNOWN_INSTANT };
+export function hasNotes({ tours, places }: RecordSet): boolean {
+  return [...tours, ...places].some((record) => record.notes !== '');
 }
 
-export function removeDiaryAndNotes({ tours, places, waypoints }: RecordSet): RecordSet {
-  return { tours: tours.map(removeNotes), places: places.map(removeNotes), waypoints, diary: [] };
+/**
+ * If that blanks any notes, the result has new ids. With the old ones, a copy that the recipient
+ * edits and sends back would be newer, and merging it would erase the owner's notes.
+ */
+export async function removeDiaryAndNotes(records: RecordSet): Promise<RecordSet> {
+  const { tours, places, waypoints } = records;
+  const recordsWithoutText: RecordSet = {
+    tours: tours.map((tour) => ({ ...tour, notes: '' })),
+    places: places.map((place) => ({ ...place, notes: '' })),
+    waypoints,
+    diary: [],
+  };
+  if (!hasNotes(records)) return recordsWithoutText;
+  return copyRecords(recordsWithoutText, createId, createCheckpoint(0, {}));
 }

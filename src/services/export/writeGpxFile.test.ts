@@ -72,7 +72,9 @@ test('notes and diary entries form the description', async () => {
 });
 
 test('no description is written without diary and notes', async () => {
-  expect(await writeText(removeDiaryAndNotes(buildTourFixture().records))).not.toContain('<desc');
+  expect(await writeText(await removeDiaryAndNotes(buildTourFixture().records))).not.toContain(
+    '<desc',
+  );
 });
 
 test('a tour that passes its places twice imports with the same route', async () => {

@@ -252,6 +252,16 @@ describe('the same file imported on two devices', () => {
     expect(server.getRecords().diary.filter(({ deleted }) => !deleted)).toEqual([]);
   });
 
+  test('keeps what only the later file holds when that copy is edited', async () => {
+    const laterTour = { ...tour, name: 'Dolomites', updatedAt: LATER };
+    const { server, first, second } = await importOnBoth(tour, laterTour);
+    await second.edit({ tours: [{ id: tour.id, tags: ['hot'] }] });
+
+    await syncInOrder(first, second);
+
+    expect(server.getRecords().tours).toMatchObject([{ name: 'Dolomites', tags: ['hot'] }]);
+  });
+
   test('keeps both texts of two different versions', async () => {
     const laterTour = { ...tour, notes: 'Unpacked', updatedAt: LATER };
     const { server, first, second } = await importOnBoth(laterTour, tour);
