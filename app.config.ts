@@ -106,9 +106,11 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
     },
   ],
   ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-  './plugins/withAndroidBackup',
-  'expo-localization',
+  // The text is English. A mirrored layout would also shift markers and callouts off their places.
+  ['expo-localization', { supportsRTL: false }],
   'expo-sqlite',
+  './plugins/withAndroidBackup',
+  './plugins/withLargeHeap',
 ];
 
 function checkReleaseApiUrl(): void {

@@ -58,6 +58,10 @@ describe('iOS', () => {
     expect(typeIdentifiers).toEqual(['public.json', 'com.topografix.gpx']);
   });
 
+  test('keeps the layout left to right in every language', () => {
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   test('refuses cleartext traffic to the internet', () => {
     expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
   });
@@ -102,6 +106,10 @@ describe('Android', () => {
       'android:fullBackupContent': '@xml/backup_rules',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
+  });
+
+  test('requests the large heap that reading a large export needs', () => {
+    expect(application.$['android:largeHeap']).toBe('true');
   });
 
   test('does not enable cleartext traffic', () => {
