@@ -1,4 +1,5 @@
-import type { Collection, Place, RecordByCollection, Waypoint } from '../domain/records';
+import { COLLECTIONS } from '../domain/records';
+import type { Collection, Place, RecordByCollection, RecordSet, Waypoint } from '../domain/records';
 import { buildRoute, comparePlaces, type Leg } from '../domain/route/route';
 import type { Connection, SqlValue } from './database';
 
@@ -31,8 +32,27 @@ export function getRecords<C extends Collection>(
   collection: C,
   ids: readonly string[],
 ): Promise<RecordByCollection[C][]> {
-  const query = `SELECT data FROM ${collection} WHERE id IN (SELECT value FROM json_each(?))`;
-  return selectJson(connection, query, [JSON.stringify(ids)]);
+  const query = `SELECT data FROM json_each(?) AS item CROSS JOIN ${collection} AS record
+    ON record.id = item.value`;
+  return selectJson(connection, query, [JSON.stringify([...new Set(ids)])]);
+}
+
+/** True if no row, deleted or not, has an id of `records` or is on the route of one of its tours. */
+export async function areRecordsNew(connection: Connection, records: RecordSet): Promise<boolean> {
+  const lookups = [
+    ...COLLECTIONS.map((table) => ({ table, column: 'id', sources: records[table] })),
+    { table: 'places', column: 'tour_id', sources: records.tours },
+    { table: 'waypoints', column: 'tour_id', sources: records.tours },
+  ];
+  for (const { table, column, sources } of lookups) {
+    const rows = await connection.getAll(
+      `SELECT 1 FROM json_each(?) AS item CROSS JOIN ${table} AS record
+       ON record.${column} = item.value LIMIT 1`,
+      [JSON.stringify(sources.map((record) => record.id))],
+    );
+    if (rows.length > 0) return false;
+  }
+  return true;
 }
 
 /** Returns null if the record is unknown, deleted, or under a deleted parent. */

@@ -4,7 +4,7 @@ import { COLLECTIONS, type Collection, type LogRecord, type RecordSet } from '..
 import type { Database, Transaction } from './database';
 import { getRecords } from './recordReader';
 import { updateSearchIndex } from './searchIndex';
-import { LOGBOOK_TOPIC, OUTBOX_TOPIC } from './topics';
+import { getRouteTopic, LOGBOOK_TOPIC, OUTBOX_TOPIC } from './topics';
 import { markToursStale, refreshChangedTours } from './tourSummaries';
 
 const BATCH_SIZE = 2000;
@@ -113,6 +113,7 @@ export async function insertNewRecords(
     }
   }
   await updateSearchIndex(transaction, records);
+  records.tours?.forEach((tour) => transaction.markChanged(getRouteTopic(tour.id)));
   transaction.markChanged(LOGBOOK_TOPIC);
   transaction.markChanged(OUTBOX_TOPIC);
 }

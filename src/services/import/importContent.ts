@@ -6,6 +6,8 @@ import type { Checkpoint } from '../progress';
 
 /** The number of records that one step of an import handles. */
 export const IMPORT_BATCH_SIZE = 500;
+/** A waypoint has no text to index, and SQLite journals each touched page once for a statement. */
+const WAYPOINT_BATCH_SIZE = 2000;
 
 export interface TourRecords extends RecordSet {
   tours: [Tour];
@@ -88,10 +90,9 @@ export function* joinTours(tours: readonly TourRecords[]): Generator<RecordSet> 
 
 /** Lists the records in batches of one collection each, parents first. */
 export function listBatches(records: RecordSet): { collection: Collection; batch: LogRecord[] }[] {
-  return COLLECTIONS.flatMap((collection) =>
-    splitIntoBatches<LogRecord>(records[collection], IMPORT_BATCH_SIZE).map((batch) => ({
-      collection,
-      batch,
-    })),
-  );
+  return COLLECTIONS.flatMap((collection) => {
+    const batchSize = collection === 'waypoints' ? WAYPOINT_BATCH_SIZE : IMPORT_BATCH_SIZE;
+    const batches = splitIntoBatches<LogRecord>(records[collection], batchSize);
+    return batches.map((batch) => ({ collection, batch }));
+  });
 }

@@ -122,6 +122,24 @@ describe('importByMerge', () => {
     expect((await dumpTables(database)).outbox).toHaveLength(7);
   });
 
+  test('measures a new tour through its waypoints that sync delivered before it', async () => {
+    const database = await createTestDatabase({ waypoints: records.waypoints });
+
+    await mergeRecords(database, { ...records, waypoints: [] });
+
+    const expected = await getTourSummary(await createTestDatabase(records), tour.id);
+    expect(await getTourSummary(database, tour.id)).toEqual(expected);
+  });
+
+  test('keeps a newer place that has moved to another tour, when its old tour is new', async () => {
+    const movedPlace = { ...end, tourId: randomUUID(), updatedAt: FUTURE };
+    const database = await createTestDatabase({ places: [movedPlace] });
+
+    await mergeRecords(database, records);
+
+    expect(await getRecords(database, 'places', [end.id])).toEqual([movedPlace]);
+  });
+
   test('stamps a restored record after its tombstone', async () => {
     const database = await createTestDatabase(changeTour({ deleted: true, updatedAt: FUTURE }));
 

@@ -1,5 +1,6 @@
 import { runBulkTransaction } from '../../db/bulkTransaction';
 import type { Database, Transaction } from '../../db/database';
+import { areRecordsNew } from '../../db/recordReader';
 import { insertNewRecords, storeLocalRecords } from '../../db/recordWriter';
 import { refreshChangedTours, storeTourSummary } from '../../db/tourSummaries';
 import { countRecords, sumCounts } from '../../domain/exportFormat';
@@ -17,21 +18,26 @@ import {
   type ImportContent,
   type TourRecords,
 } from './importContent';
-import { listMergeSets, planMerge } from './merge';
+import { planMerge } from './merge';
 
-/** Stores `changes`, and counts the `sourceCount` records that they came from as done. */
-async function storeChanges(
+async function mergeRecords(
   transaction: Transaction,
-  changes: RecordSet,
-  sourceCount: number,
+  records: RecordSet,
+  restoresDeleted: boolean,
   checkpoint: Checkpoint,
 ): Promise<void> {
+  const steps = await planMerge(transaction, records, checkpoint);
+  const changes = createRecordSet();
+  for (const { collection, outcome, record } of steps) {
+    const isDeclined = outcome === 'restored' && !restoresDeleted;
+    if (record && !isDeclined) addRecord(changes, collection, record);
+  }
   for (const { collection, batch } of listBatches(changes)) {
     await storeLocalRecords(transaction, { [collection]: batch });
     await checkpoint(batch.length);
   }
   await refreshChangedTours(transaction, () => checkpoint(0));
-  await checkpoint(sourceCount - sumCounts(countRecords(changes)));
+  await checkpoint(steps.length - sumCounts(countRecords(changes)));
 }
 
 /** `records` holds whole tours with new ids, so their routes need not be read back. */
@@ -91,14 +97,11 @@ export function importByMerge(
 ): Promise<void> {
   return runBulkTransaction(database, async (transaction) => {
     const checkpoint = createCheckpoint(sumCounts(countTourRecords(content.tours)), options);
-    for (const records of listMergeSets(content)) {
-      const steps = await planMerge(transaction, records, checkpoint);
-      const changes = createRecordSet();
-      for (const { collection, outcome, record } of steps) {
-        const isDeclined = outcome === 'restored' && !options.restoresDeleted;
-        if (record && !isDeclined) addRecord(changes, collection, record);
-      }
-      await storeChanges(transaction, changes, steps.length, checkpoint);
+    for (const records of joinTours(content.tours)) {
+      const isNew = await areRecordsNew(transaction, records);
+      if (isNew) await storeNewTours(transaction, records, checkpoint);
+      else await mergeRecords(transaction, records, options.restoresDeleted, checkpoint);
     }
+    await mergeRecords(transaction, content.tombstones, options.restoresDeleted, checkpoint);
   });
 }
