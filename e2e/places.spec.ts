@@ -105,6 +105,32 @@ test('dragging the header expands the sheet', async ({ page }) => {
   await expect(getButton(page, 'Show the map')).toBeVisible();
 });
 
+test('the sheet keeps its height while a form covers the tour', async ({ page }) => {
+  await openTour(page, THREE_PLACES);
+  await expandSheet(page);
+  await getButton(page, 'Add place').click();
+  await page.getByRole('searchbox').fill('innsb');
+  await expect(page.getByText(/OpenStreetMap/)).toBeVisible();
+
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, 'Show the map')).toBeVisible();
+  await expect(page.getByTestId('place-row').last()).toBeInViewport({ ratio: 1 });
+});
+
+test('Undo brings a deleted place back into the list', async ({ page }) => {
+  await openTour(page, THREE_PLACES);
+  const rows = page.getByTestId('place-row');
+  await rows.first().click();
+  await rows.first().click();
+  await getButton(page, 'Edit place').click();
+  await getButton(page, 'Delete place').click();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(rows).toHaveText([/Munich/, /Innsbruck/, /Salzburg/]);
+});
+
 test('the list scrolls to a place that has been added', async ({ page }) => {
   await openTour(page, Array(40).fill({}));
 

@@ -29,6 +29,9 @@ test('global map in each style', async ({ page }) => {
   await captureScreen(page, 'global-map-satellite');
   await runControl(page, 'updateSettings', { mapStyle: 'hybrid' });
   await captureScreen(page, 'global-map-hybrid');
+
+  await page.getByRole('button', { name: /elsewhere$/ }).click();
+  await captureScreen(page, 'global-map-next-region');
 });
 
 test('global map with one tour and its callouts', async ({ page }) => {

@@ -3,11 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '../config/icons';
 import { colors, spacing } from '../config/theme';
 import type { RecordCounts } from '../domain/exportFormat';
-import { formatNumber, pluralizeNoun } from '../format/numbers';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
-import { StatRow } from './StatRow';
+import { createCountStat, StatRow } from './StatRow';
 import { Text } from './Text';
 
 /** A figure's character with its share of the margins, in points. */
@@ -32,18 +31,15 @@ export function FileCard({
   hasDiaryCount = true,
   variant,
 }: FileCardProps) {
-  const toStat = (count: number, singular: string, plural?: string) => ({
-    value: formatNumber(count),
-    label: pluralizeNoun(count, singular, plural),
-  });
   const stats = [
-    toStat(counts.tours, 'tour'),
-    toStat(counts.places, 'place'),
-    toStat(counts.waypoints, 'waypoint'),
-    ...(hasDiaryCount ? [toStat(counts.diary, 'entry', 'entries')] : []),
+    createCountStat(counts.tours, 'tour'),
+    createCountStat(counts.places, 'place'),
+    createCountStat(counts.waypoints, 'waypoint'),
+    ...(hasDiaryCount ? [createCountStat(counts.diary, 'entry', 'entries')] : []),
   ];
   const characterCount = stats.reduce((sum, { value }) => sum + value.length, 0);
-  const fitsOneRow = characterCount * WINDOW_WIDTH_PER_CHARACTER <= useWindowDimensions().width;
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneRow = characterCount * WINDOW_WIDTH_PER_CHARACTER <= width / fontScale;
   return (
     <Card variant={variant} style={styles.card}>
       <Row>

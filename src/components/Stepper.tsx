@@ -16,7 +16,7 @@ interface StepperProps {
   formatValue?: (value: number) => string;
 }
 
-export function Stepper({ label, value, steps, onChange, formatValue = String }: StepperProps) {
+export function Stepper({ label, value, steps, onChange, formatValue }: StepperProps) {
   const renderButton = (verb: string, sign: 'minus' | 'plus', nextValue: number | undefined) => (
     <IconButton
       icon={`${sign}-circle-outline`}
@@ -37,8 +37,13 @@ export function Stepper({ label, value, steps, onChange, formatValue = String }:
   return (
     <Row role="group" aria-label={label} gap={0} style={styles.stepper}>
       {renderButton('Decrease', 'minus', previousStep)}
-      <Text aria-live="polite" variant="row" align="center" style={styles.value}>
-        {formatValue(value)}
+      <Text
+        aria-live="polite"
+        variant="row"
+        align="center"
+        style={[styles.value, formatValue && styles.valueWithUnit]}
+      >
+        {formatValue?.(value) ?? value}
       </Text>
       {renderButton('Increase', 'plus', nextStep)}
     </Row>
@@ -48,4 +53,6 @@ export function Stepper({ label, value, steps, onChange, formatValue = String }:
 const styles = StyleSheet.create({
   stepper: { marginRight: -8 },
   value: { minWidth: 16, fontVariant: ['tabular-nums'] },
+  // Aligns the buttons of stacked rows.
+  valueWithUnit: { minWidth: 54 },
 });

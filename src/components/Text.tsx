@@ -1,6 +1,8 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, typography } from '../config/theme';
+import { colors, MAX_FONT_SCALE, typography } from '../config/theme';
+
+const MAX_TITLE_FONT_SCALE = 1.4;
 
 type TextVariant = keyof typeof typography;
 
@@ -16,7 +18,9 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   const defaultColor = isSecondary ? colors.textSecondary : colors.text;
   return (
     <NativeText
-      maxFontSizeMultiplier={typography[variant].fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={
+        typography[variant].fontSize > 20 ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[typography[variant], { color: color ?? defaultColor, textAlign: align }, style]}
       {...props}
     />

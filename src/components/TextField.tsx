@@ -2,7 +2,7 @@ import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { IconName } from '../config/icons';
-import { colors, sizes, typography } from '../config/theme';
+import { colors, MAX_FONT_SCALE, sizes, typography } from '../config/theme';
 import { Field, FieldBox, type FieldProps } from './Field';
 import { Icon } from './Icon';
 
@@ -43,7 +43,7 @@ export function TextField({
           keyboardAppearance="dark"
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           value={inputProps.value === undefined ? undefined : (typedText ?? inputProps.value)}
           onChangeText={(text) => {

@@ -53,8 +53,16 @@ test.each([
   expect(getGlyphColor(fillColor)).toBe(expected);
 });
 
-test('getLegibleColor replaces a colour that is too dark for text', () => {
-  expect(getLegibleColor('#000080')).toBe(colors.textSecondary);
+test.each(['#000', '#000080', '#EF4444'])('getLegibleColor makes %s legible as text', (color) => {
+  expect(getContrastRatio(getLegibleColor(color), colors.raised)).toBeGreaterThanOrEqual(4.5);
+});
+
+test('getLegibleColor keeps the hue of red', () => {
+  expect(getLegibleColor('#EF4444')).toBe('#f15757');
+});
+
+test('getLegibleColor keeps a colour that is already legible', () => {
+  expect(getLegibleColor('#FB923C')).toBe('#FB923C');
 });
 
 test('applyAlpha keeps the channels', () => {

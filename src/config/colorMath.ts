@@ -1,5 +1,7 @@
 import { colors } from './theme';
 
+const MIN_TEXT_CONTRAST_RATIO = 4.5;
+
 /** Reads `#RGB` and `#RRGGBB`, in either case. */
 function parseChannels(hexColor: string): [number, number, number] {
   const digits = hexColor.slice(1);
@@ -34,9 +36,22 @@ export function getGlyphColor(fillColor: string): string {
   return isDarkBetter ? colors.onAccent : colors.white;
 }
 
-/** `hexColor` where it is legible as text on the app's surfaces, else the secondary text colour. */
+function mixWithWhite(hexColor: string, whiteFraction: number): string {
+  const digits = parseChannels(hexColor).map((channel) =>
+    Math.round(channel + (255 - channel) * whiteFraction)
+      .toString(16)
+      .padStart(2, '0'),
+  );
+  return `#${digits.join('')}`;
+}
+
+/** `hexColor`, lightened only as far as is needed to read as text on the app's surfaces. */
 export function getLegibleColor(hexColor: string): string {
-  return getContrastRatio(hexColor, colors.raised) >= 4.5 ? hexColor : colors.textSecondary;
+  let color = hexColor;
+  while (getContrastRatio(color, colors.raised) < MIN_TEXT_CONTRAST_RATIO) {
+    color = mixWithWhite(color, 0.1);
+  }
+  return color;
 }
 
 export function applyAlpha(hexColor: string, alpha: number): string {

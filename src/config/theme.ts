@@ -66,6 +66,9 @@ export const fonts = {
   extraBold: 'Inter_800ExtraBold',
 } as const satisfies Record<string, keyof typeof fontAssets>;
 
+/** The limit on the system's text size, for all but titles. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 40, lineHeight: 48, letterSpacing: -1.2 },
   headline: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },

@@ -31,14 +31,14 @@ const ROW_HEIGHT = 62;
 const MAX_HEIGHT = 3.5 * ROW_HEIGHT;
 const ANCHOR_GAP = 28;
 
-function CalloutRow({ item }: { item: CalloutItem }) {
+function CalloutRow({ item, hasSymbol }: { item: CalloutItem; hasSymbol: boolean }) {
   return (
     <Touchable
       aria-label={`${item.title}, ${item.subtitle}`}
       style={styles.row}
       onPress={item.onPress}
     >
-      <SymbolTile symbol={item.symbol} color={item.color} size={36} />
+      {hasSymbol && <SymbolTile symbol={item.symbol} color={item.color} size={36} />}
       <View style={styles.texts}>
         <Text variant="row" numberOfLines={2}>
           {item.title}
@@ -76,7 +76,10 @@ export function MapCallout({ camera: { viewport, isMoving }, position, items }: 
       style={[styles.card, edge, { left, maxHeight }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <FlatList data={items} renderItem={({ item }) => <CalloutRow item={item} />} />
+      <FlatList
+        data={items}
+        renderItem={({ item }) => <CalloutRow item={item} hasSymbol={items.length > 1} />}
+      />
     </View>
   );
 }
@@ -98,7 +101,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: ROW_HEIGHT,
     paddingVertical: spacing.sm,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
   texts: { flex: 1 },

@@ -20,8 +20,12 @@ export function useMapCamera({ top, bottom }: Padding, getFitCamera: (frame: Map
   const padding = useMemo(() => ({ top, bottom }), [top, bottom]);
   const viewport = useMemo(() => idleState && { ...idleState, padding }, [idleState, padding]);
 
-  function fitCamera() {
+  function resumeFit() {
     isFittedRef.current = true;
+  }
+
+  function fitCamera() {
+    resumeFit();
     if (viewport) mapRef.current?.animateCamera(getFitCamera(viewport));
   }
 
@@ -53,7 +57,7 @@ export function useMapCamera({ top, bottom }: Padding, getFitCamera: (frame: Map
     },
   };
 
-  return { viewport, isMoving, fitCamera, releaseFit, animateCamera, surfaceProps };
+  return { viewport, isMoving, fitCamera, resumeFit, releaseFit, animateCamera, surfaceProps };
 }
 
 /** The window keeps its identity while its values stay the same. */

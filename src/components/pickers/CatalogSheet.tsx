@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, spacing } from '../../config/theme';
+import { colors, MAX_FONT_SCALE, spacing } from '../../config/theme';
 import { splitIntoBatches } from '../../domain/batches';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -28,7 +28,7 @@ export function CatalogSheet(props: CatalogSheetProps) {
   const { title, searchLabel, groups, selectedValue, renderPreview, onSelect, onClose } = props;
   const [query, setQuery] = useState('');
   const { width, fontScale } = useWindowDimensions();
-  const minCellWidth = MIN_CELL_WIDTH * Math.min(Math.max(fontScale, 1), 2);
+  const minCellWidth = MIN_CELL_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const columnCount = Math.floor((width - 2 * spacing.md) / minCellWidth);
   const sections = filterCatalog(groups, query).map((group) => ({
     key: group.title,

@@ -1,11 +1,11 @@
 import { extendBounds, type Bounds } from '../geo/bounds';
 import { wrapLongitude, type LatLon } from '../geo/coordinates';
 import { projectPoint, unprojectPoint } from '../geo/mercator';
+import { splitIntoRegions } from './regions';
 import {
   clampZoom,
   getMetersPerPoint,
   getScreenCenter,
-  getWorldSize,
   MIN_ZOOM,
   TILE_SIZE,
   toPosition,
@@ -47,44 +47,15 @@ export function fitBounds(bounds: Bounds | null, { size, padding }: MapFrame): C
   };
 }
 
-/** Merges the boxes that end within `maxSpan` degrees east of `west`. */
-function mergeBoundsFrom(west: number, boxes: readonly Bounds[], maxSpan: number) {
-  const bounds = { south: 90, north: -90, west, east: west };
-  let boxCount = 0;
-  for (const box of boxes) {
-    const east = box.east + 360 * Math.ceil((west - box.west) / 360);
-    if (east - west > maxSpan) continue;
-    boxCount += 1;
-    bounds.east = Math.max(bounds.east, east);
-    bounds.south = Math.min(bounds.south, box.south);
-    bounds.north = Math.max(bounds.north, box.north);
-  }
-  return { bounds, boxCount };
-}
-
 /**
- * Fits all `boxes`, the short way around the globe. When they are wider than the map at its
- * minimum zoom, it fits as many as possible, since their common center may show none of them.
- * They stay clear of the lowest `bottomInset` points of the unpadded area.
+ * Fits all `boxes`, or their largest region if they are too far apart. They stay clear of the lowest
+ * `bottomInset` points of the unpadded area.
  */
 export function fitAllBounds(boxes: readonly Bounds[], frame: MapFrame, bottomInset = 0): Camera {
   const { size, padding } = frame;
-  const maxSpan = (360 * (size.width - FIT_MARGIN)) / getWorldSize(MIN_ZOOM);
-  // Rounding limits the candidates for the western edge to 72, whatever the number of boxes.
-  const westByBand = new Map<number, number>();
-  for (const { west } of boxes) {
-    const band = Math.floor(wrapLongitude(west) / 5);
-    const current = westByBand.get(band);
-    if (current === undefined || wrapLongitude(west) < wrapLongitude(current)) {
-      westByBand.set(band, west);
-    }
-  }
-  const [best] = [...westByBand.values()]
-    .map((west) => mergeBoundsFrom(west, boxes, maxSpan))
-    .filter(({ boxCount }) => boxCount > 0)
-    .sort((first, second) => second.boxCount - first.boxCount);
   const insetFrame = { size, padding: { ...padding, bottom: padding.bottom + bottomInset } };
-  const camera = fitBounds(best?.bounds ?? boxes[0] ?? null, insetFrame);
+  const [region] = splitIntoRegions(boxes, size.width);
+  const camera = fitBounds(region?.bounds ?? null, insetFrame);
   return { ...camera, center: toPosition({ ...insetFrame, camera }, getScreenCenter(frame)) };
 }
 

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { applyAlpha } from '../../config/colorMath';
-import { colors, radii, spacing } from '../../config/theme';
+import { colors, MAX_FONT_SCALE, radii, spacing, typography } from '../../config/theme';
 import { getDayLabel, type TimelineEntry } from '../../domain/diary';
 import type { Tour } from '../../domain/records';
 import { formatDate } from '../../format/dates';
+
+const DOT_SIZE = 12;
 
 interface TimelineRowProps {
   entry: TimelineEntry;
@@ -19,6 +21,9 @@ interface TimelineRowProps {
 
 export function TimelineRow({ entry, tour, isFirstOfDay }: TimelineRowProps) {
   const navigation = useNavigation();
+  const headingHeight =
+    typography.row.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const dotTop = spacing.xs + (headingHeight - DOT_SIZE) / 2;
   const dayLabel = getDayLabel(tour, entry.date);
   const hasYear = entry.date.slice(0, 4) !== tour.startDate?.slice(0, 4);
   const dateText = formatDate(entry.date, { hasYear, hasWeekday: true });
@@ -26,7 +31,9 @@ export function TimelineRow({ entry, tour, isFirstOfDay }: TimelineRowProps) {
   return (
     <View style={styles.row}>
       <View style={styles.rail}>
-        {isFirstOfDay && <View style={[styles.dot, { backgroundColor: tour.color }]} />}
+        {isFirstOfDay && (
+          <View style={[styles.dot, { backgroundColor: tour.color, marginTop: dotTop }]} />
+        )}
         <View style={[styles.line, { backgroundColor: applyAlpha(tour.color, 0.3) }]} />
       </View>
       <View style={styles.content}>
@@ -63,8 +70,8 @@ export function TimelineRow({ entry, tour, isFirstOfDay }: TimelineRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  rail: { width: 12, alignItems: 'center' },
-  dot: { width: 12, height: 12, marginTop: 9, marginBottom: 4, borderRadius: radii.pill },
+  rail: { width: DOT_SIZE, alignItems: 'center' },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, marginBottom: 4, borderRadius: radii.pill },
   line: { flex: 1, width: 2 },
   content: { flex: 1, gap: spacing.sm, paddingBottom: spacing.md },
   heading: { alignItems: 'baseline', marginTop: spacing.xs },

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createTestDatabase } from '../../../test/database';
 import { buildPlaces, buildTour } from '../../../test/factories';
@@ -105,4 +106,27 @@ test('a failed load can be retried', async () => {
   await database.run('ALTER TABLE missing_lines RENAME TO tour_lines');
   pressButton('Try again');
   expect(await screen.findByLabelText('2 tours')).toBeOnTheScreen();
+});
+
+describe('with tours too far apart for one view', () => {
+  const fiji = buildTour({ name: 'Fiji' });
+  const records = {
+    tours: [alps, coast, fiji],
+    places: [...places, ...buildPlaces(fiji.id, [{ name: 'Suva', lat: -18, lon: 178 }])],
+  };
+
+  // The preset's window is wide enough for two thirds of the globe.
+  beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } }));
+
+  test('a button leads to the other tours', async () => {
+    const map = await renderGlobalMap(records);
+    pressButton('1 more tour elsewhere');
+    expect(map.getView().camera.center.lon).toBeCloseTo(178);
+  });
+
+  test('a filter that leaves one region removes the button', async () => {
+    await renderGlobalMap(records);
+    act(() => toggleFacetValue('color', coast.color));
+    expect(screen.queryByText(/elsewhere/)).toBeNull();
+  });
 });

@@ -6,6 +6,7 @@ import { MapSurface } from '../../components/map/MapSurface';
 import { useDetailWindow, useMapCamera } from '../../components/map/useMapCamera';
 import { usePlaceMarkers } from '../../components/map/usePlaceMarkers';
 import { applyAlpha } from '../../config/colorMath';
+import { sizes } from '../../config/theme';
 import type { MapLayers } from '../../db/mapLayers';
 import type { MapLine } from '../../device/map';
 import type { LatLon } from '../../domain/geo/coordinates';
@@ -19,7 +20,9 @@ import type { TourSummary } from '../../domain/route/summary';
 import { useFilterStore } from '../../stores/filterStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { CONTROLS_HEIGHT, MapControls } from './MapControls';
+import { NextRegionButton } from './NextRegionButton';
 import { useCalloutItems } from './useCalloutItems';
+import { useRegions } from './useRegions';
 
 const HIGHLIGHT_EXTRA_WIDTH = 2;
 const DIMMED_OPACITY = 0.35;
@@ -40,14 +43,13 @@ export function LogbookMap({ tourById, layers, padding }: LogbookMapProps) {
   const lineWidth = useSettingsStore((settings) => settings.lineWidth);
   const { createPlaceItem, createTourItem } = useCalloutItems();
   const getTour = ({ tourId }: { tourId: string }) => tourById.get(tourId)!;
+  const { boxes, otherTourCount, selectNextRegion } = useRegions(layers.lines);
   const getFitCamera = useCallback(
-    (frame: MapFrame) => {
-      const boxes = layers.lines.map((line) => line.bounds);
-      return fitAllBounds(boxes, frame, CONTROLS_HEIGHT);
-    },
-    [layers],
+    (frame: MapFrame) => fitAllBounds(boxes, frame, CONTROLS_HEIGHT),
+    [boxes],
   );
-  const camera = useMapCamera(padding, getFitCamera);
+  const top = padding.top + (otherTourCount > 0 ? sizes.touchTarget : 0);
+  const camera = useMapCamera({ ...padding, top }, getFitCamera);
   const detailWindow = useDetailWindow(camera.viewport, LINE_WINDOW_MARGIN);
   const parts = useMemo(
     () => (detailWindow ? selectLogbookParts(layers.lines, detailWindow) : []),
@@ -80,6 +82,11 @@ export function LogbookMap({ tourById, layers, padding }: LogbookMapProps) {
   const showFilteredTours = useEffectEvent(camera.fitCamera);
   useEffect(() => showFilteredTours(), [filter]);
 
+  function showNextRegion() {
+    camera.resumeFit();
+    selectNextRegion();
+  }
+
   function handleMapPress(position: LatLon) {
     const part = camera.viewport && findPressedPart(parts, position, camera.viewport.camera.zoom);
     if (part) playHaptic('light');
@@ -107,6 +114,9 @@ export function LogbookMap({ tourById, layers, padding }: LogbookMapProps) {
       />
       {layers.lines.length > 0 && (
         <MapControls bottom={padding.bottom} onFitPress={camera.fitCamera} />
+      )}
+      {otherTourCount > 0 && (
+        <NextRegionButton tourCount={otherTourCount} top={padding.top} onPress={showNextRegion} />
       )}
       {calloutPlaces[0] && (
         <MapCallout

@@ -31,7 +31,9 @@ export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
       </Text>
       <Row isWrapping>
         <Row gap={spacing.xs} style={styles.shrinking}>
-          <Text variant="metadata">{PLACE_KIND_INFO[place.kind].label} ·</Text>
+          <Text variant="metadata" style={styles.kind}>
+            {PLACE_KIND_INFO[place.kind].label} ·
+          </Text>
           <Touchable
             role="link"
             hitSlop={LINK_HIT_SLOP}
@@ -54,5 +56,6 @@ export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
+  kind: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
 });

@@ -25,7 +25,7 @@ interface PinFieldProps {
 }
 
 function getHint(hasPin: boolean, isInvalid: boolean): string {
-  if (isInvalid) return 'Search, or tap the map, to say where it is.';
+  if (isInvalid) return 'Search or tap the map first.';
   return hasPin ? 'Tap the map to move the pin' : 'Tap the map to set the pin';
 }
 

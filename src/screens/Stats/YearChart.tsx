@@ -10,6 +10,7 @@ import { colors, sizes, spacing } from '../../config/theme';
 import type { TourGroup } from '../../domain/stats/totals';
 import { buildYearSeries } from '../../domain/stats/yearSeries';
 import { formatDistance } from '../../format/numbers';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { YearBars } from './YearBars';
 
@@ -34,6 +35,7 @@ function getColumnWidth(availableWidth: number, columnCount: number): number {
 
 export function YearChart({ years, onYearPress }: YearChartProps) {
   const unit = useSettingsStore((settings) => settings.unit);
+  const isNarrow = useIsNarrowWindow();
   const scrollRef = useRef<ScrollView>(null);
   const [hasEarlierYears, setHasEarlierYears] = useState(false);
   const availableWidth =
@@ -47,7 +49,7 @@ export function YearChart({ years, onYearPress }: YearChartProps) {
     <>
       <SectionHeading
         title="Distance per year"
-        detail={isScrollable ? `since ${columns[0]?.year} · ${unit}` : unit}
+        detail={isScrollable && !isNarrow ? `since ${columns[0]?.year} · ${unit}` : unit}
       />
       <Card style={styles.card}>
         <ScrollView

@@ -2,11 +2,12 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 
-/** In a lower window, the half-open sheet has room for the text alone. */
+/** In a lower window, or with larger text, the half-open sheet has room for the text alone. */
 const MIN_HEIGHT_FOR_ICON = 760;
 
 export function NoPlaces({ hasPath }: { hasPath: boolean }) {
-  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const { height, fontScale } = useWindowDimensions();
+  const hasIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const icon = hasPath ? 'map-marker-path' : 'map-marker-plus';
   return (
     <ScrollView>

@@ -28,7 +28,7 @@ interface TourSheetProps {
  * related to the sheet's, so the two are given separate areas.
  */
 export function TourSheet({ layout, header, children }: TourSheetProps) {
-  const { containerHeight, heights, sheetTop, index, setIndex } = layout;
+  const { containerHeight, isVisible, heights, sheetTop, index, setIndex } = layout;
   const [collapsedHeight] = heights;
   // The sheet lays its content out for the highest index, which would leave a list's end off screen.
   const visibleAreaStyle = useAnimatedStyle(() => ({
@@ -39,7 +39,14 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
   // Changing the `index` prop makes BottomSheet write a shared value while it renders.
   const [initialIndex] = useState(index);
   const sheetRef = useRef<BottomSheet>(null);
-  useEffect(() => sheetRef.current?.snapToIndex(index), [index]);
+  useEffect(() => {
+    if (isVisible) sheetRef.current?.snapToIndex(index);
+  }, [index, isVisible]);
+
+  function handleChange(nextIndex: number, position: number): void {
+    // In a container of height 0, every snap point is at position 0 and the sheet reports the first.
+    if (position > 0) setIndex(nextIndex);
+  }
 
   const handle = (
     <View style={styles.header} onLayout={layout.onHeaderLayout}>
@@ -75,7 +82,7 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
         accessibilityRole={null}
         accessibilityLabel={null}
         style={styles.sheet}
-        onChange={setIndex}
+        onChange={handleChange}
       >
         <Animated.View style={visibleAreaStyle}>{children}</Animated.View>
       </BottomSheet>

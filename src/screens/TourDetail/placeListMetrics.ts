@@ -1,9 +1,7 @@
-import { sizes, spacing, typography } from '../../config/theme';
+import { MAX_FONT_SCALE, sizes, spacing, typography } from '../../config/theme';
 
 export const TILE_SIZE = 42;
 export const DRAG_HANDLE_WIDTH = sizes.touchTarget;
-
-const MAX_FONT_SCALE = 2;
 
 /** Rows have fixed heights, so that the list can scroll to a place that it has not yet rendered. */
 export function getRowHeights(fontScale: number): { placeHeight: number; legHeight: number } {

@@ -1,10 +1,12 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { DateField } from '../../components/DateField';
 import { FieldError } from '../../components/Field';
 import { Row } from '../../components/Row';
 import { spacing } from '../../config/theme';
 import type { TourFields } from '../../domain/records';
+
+const MIN_FIELD_WIDTH = 156;
 
 type TourDates = Pick<TourFields, 'startDate' | 'endDate'>;
 
@@ -16,6 +18,8 @@ interface TourDatesFieldProps extends Pick<ViewProps, 'onLayout'> {
 }
 
 export function TourDatesField({ dates, error, onChange, onLayout }: TourDatesFieldProps) {
+  // The fields stack on a screen that is too narrow for two whole dates.
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale };
   return (
     <View onLayout={onLayout} style={styles.container}>
       <Row isWrapping style={styles.row}>
@@ -25,7 +29,7 @@ export function TourDatesField({ dates, error, onChange, onLayout }: TourDatesFi
           initialValue={dates.endDate}
           onChange={(startDate) => onChange({ startDate })}
           onClear={() => onChange({ startDate: null })}
-          style={styles.field}
+          style={fieldStyle}
         />
         <DateField
           label="End"
@@ -34,7 +38,7 @@ export function TourDatesField({ dates, error, onChange, onLayout }: TourDatesFi
           isInvalid={error !== undefined}
           onChange={(endDate) => onChange({ endDate })}
           onClear={() => onChange({ endDate: null })}
-          style={styles.field}
+          style={fieldStyle}
         />
       </Row>
       {error !== undefined && <FieldError message={error} />}
@@ -45,6 +49,4 @@ export function TourDatesField({ dates, error, onChange, onLayout }: TourDatesFi
 const styles = StyleSheet.create({
   container: { alignItems: 'flex-end', gap: spacing.sm },
   row: { alignSelf: 'stretch', alignItems: 'flex-start', rowGap: spacing.md },
-  // The fields stack on a screen that is too narrow for two whole dates.
-  field: { flexGrow: 1, flexBasis: 156 },
 });
