@@ -1,5 +1,5 @@
 import type lookUpTimeZone from '@photostructure/tz-lookup';
-import { formatInTimeZone, fromZonedTime, getTimezoneOffset } from 'date-fns-tz';
+import type * as DateFnsTz from 'date-fns-tz';
 
 import type { LatLon } from './geo/coordinates';
 import type { CalendarDate, Instant } from './records';
@@ -13,6 +13,12 @@ export interface LocalDateTime {
   time: string;
 }
 
+/** It evaluates all of date-fns and creates an Intl formatter, so it is not loaded at launch. */
+function loadDateFnsTz(): typeof DateFnsTz {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('date-fns-tz');
+}
+
 /** Returns the zone of whole hours that ships use. The sign of an `Etc/GMT` name is inverted. */
 function getNauticalTimeZone(lon: number): string {
   const hours = Math.round(lon / DEGREES_PER_HOUR);
@@ -24,7 +30,8 @@ const supportByTimeZone = new Map<string, boolean>();
 
 /** A phone's zone database can be older than the lookup table, and lack a recently added name. */
 function isSupported(timeZone: string): boolean {
-  const isKnown = supportByTimeZone.get(timeZone) ?? !Number.isNaN(getTimezoneOffset(timeZone));
+  const isKnown =
+    supportByTimeZone.get(timeZone) ?? !Number.isNaN(loadDateFnsTz().getTimezoneOffset(timeZone));
   supportByTimeZone.set(timeZone, isKnown);
   return isKnown;
 }
@@ -40,17 +47,17 @@ export function getTimeZone({ lat, lon }: LatLon): string {
 
 /** Returns the offset from UTC that `timeZone` has at `instant`, such as `+05:30`. */
 function getUtcOffset(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'xxx');
+  return loadDateFnsTz().formatInTimeZone(instant, timeZone, 'xxx');
 }
 
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
   // date-fns-tz formats clock times through the device's zone, which shifts any time that falls
   // in that zone's daylight saving gap. The offset is not affected.
-  const offsetMs = getTimezoneOffset(getUtcOffset(instant, timeZone));
+  const offsetMs = loadDateFnsTz().getTimezoneOffset(getUtcOffset(instant, timeZone));
   const text = new Date(Date.parse(instant) + offsetMs).toISOString();
   return { date: text.slice(0, 10), time: text.slice(11, 16) };
 }
 
 export function toInstant({ date, time }: LocalDateTime, timeZone: string): Instant {
-  return fromZonedTime(`${date}T${time}`, timeZone).toISOString();
+  return loadDateFnsTz().fromZonedTime(`${date}T${time}`, timeZone).toISOString();
 }
