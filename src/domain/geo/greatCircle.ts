@@ -2,6 +2,8 @@ import { toDegrees, toRadians, type LatLon } from './coordinates';
 import { EARTH_RADIUS_M, getDistanceM } from './distance';
 
 const MAX_SEGMENT_LENGTH_M = 100_000;
+/** A step of less than this many degrees in latitude and longitude together is a short segment. */
+const SHORT_STEP_DEGREES = toDegrees(MAX_SEGMENT_LENGTH_M / EARTH_RADIUS_M);
 
 function toUnitVector({ lat, lon }: LatLon): { x: number; y: number; z: number } {
   const radius = Math.cos(toRadians(lat));
@@ -29,7 +31,10 @@ export function densifyGreatCircles(points: readonly LatLon[]): LatLon[] {
   const densePoints: LatLon[] = [];
   let previous: LatLon | undefined;
   for (const point of points) {
-    if (previous) {
+    if (
+      previous &&
+      Math.abs(point.lat - previous.lat) + Math.abs(point.lon - previous.lon) >= SHORT_STEP_DEGREES
+    ) {
       const stepCount = Math.ceil(getDistanceM(previous, point) / MAX_SEGMENT_LENGTH_M);
       for (let step = 1; step < stepCount; step += 1) {
         densePoints.push(interpolateGreatCircle(previous, point, step / stepCount));
