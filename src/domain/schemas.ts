@@ -95,7 +95,7 @@ export const instantSchema = defineString(
   isInstant,
 );
 
-export const tagSchema = defineText('A tag', LIMITS.tag).required('A tag can’t be empty.');
+const tagSchema = defineText('A tag', LIMITS.tag).required('A tag can’t be empty.');
 
 const tourFields = {
   name,
