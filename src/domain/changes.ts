@@ -14,7 +14,7 @@ export function getNextUpdatedAt(nowMs: number, ...previousInstants: Instant[]):
 }
 
 /** Compares two values of a record's field; `tags` is the only one that is not a primitive. */
-export function isSameValue(left: unknown, right: unknown): boolean {
+function isSameValue(left: unknown, right: unknown): boolean {
   return left === right || (Array.isArray(left) && JSON.stringify(left) === JSON.stringify(right));
 }
 

@@ -15,7 +15,7 @@ import { detachAccount } from './sync/account';
 
 const { tour, start, end, tourEntry, placeEntry, records } = buildTourFixture();
 
-function tombstone<Item>(record: Item, ageDays: number) {
+function buildTombstone<Item>(record: Item, ageDays: number) {
   return { ...record, deleted: true, updatedAt: subDays(new Date(), ageDays).toISOString() };
 }
 
@@ -27,7 +27,10 @@ async function createSyncedDatabase(logbook: RecordSet) {
 
 describe('deleteAllData', () => {
   test('leaves a device that has never synced as it was installed', async () => {
-    const database = await createTestDatabase({ ...records, places: [start, tombstone(end, 1)] });
+    const database = await createTestDatabase({
+      ...records,
+      places: [start, buildTombstone(end, 1)],
+    });
 
     await deleteAllData(database, createFakeFiles());
 
@@ -105,7 +108,7 @@ describe('deleteAllData', () => {
 
 describe('purgeExpiredRecords', () => {
   test('erases an expired tour with its children and derived data', async () => {
-    const database = await createTestDatabase({ ...records, tours: [tombstone(tour, 91)] });
+    const database = await createTestDatabase({ ...records, tours: [buildTombstone(tour, 91)] });
 
     await purgeExpiredRecords(database);
 
@@ -113,7 +116,7 @@ describe('purgeExpiredRecords', () => {
   });
 
   test('erases an expired place with its entries, and keeps the waypoints after it', async () => {
-    const places = [tombstone(start, 91), tombstone(end, 91)];
+    const places = [buildTombstone(start, 91), buildTombstone(end, 91)];
     const database = await createTestDatabase({ ...records, places });
 
     await purgeExpiredRecords(database);
@@ -126,11 +129,11 @@ describe('purgeExpiredRecords', () => {
   test.each([
     [
       'a tombstone of 89 days',
-      () => createTestDatabase({ ...records, tours: [tombstone(tour, 89)] }),
+      () => createTestDatabase({ ...records, tours: [buildTombstone(tour, 89)] }),
     ],
     [
       'an expired tombstone on a synced device',
-      () => createSyncedDatabase({ ...records, tours: [tombstone(tour, 91)] }),
+      () => createSyncedDatabase({ ...records, tours: [buildTombstone(tour, 91)] }),
     ],
   ])('keeps %s', async (_, createDatabase) => {
     const database = await createDatabase();
@@ -150,9 +153,9 @@ describe('listDeletedItems', () => {
   }
 
   test('lists the latest deletion first', async () => {
-    const diary = [tombstone(tourEntry, 9), tombstone(placeEntry, 1)];
+    const diary = [buildTombstone(tourEntry, 9), buildTombstone(placeEntry, 1)];
 
-    expect(await listDeletedIds({ places: [tombstone(start, 5), end], diary })).toEqual([
+    expect(await listDeletedIds({ places: [buildTombstone(start, 5), end], diary })).toEqual([
       placeEntry.id,
       start.id,
       tourEntry.id,
@@ -160,11 +163,14 @@ describe('listDeletedItems', () => {
   });
 
   test('leaves out what is older than 90 days', async () => {
-    expect(await listDeletedIds({ tours: [tombstone(tour, 91)] })).toEqual([]);
+    expect(await listDeletedIds({ tours: [buildTombstone(tour, 91)] })).toEqual([]);
   });
 
   test('leaves out a record whose parent is deleted too', async () => {
-    const changes = { places: [start, tombstone(end, 1)], diary: [tombstone(placeEntry, 2)] };
+    const changes = {
+      places: [start, buildTombstone(end, 1)],
+      diary: [buildTombstone(placeEntry, 2)],
+    };
 
     expect(await listDeletedIds(changes)).toEqual([end.id]);
   });

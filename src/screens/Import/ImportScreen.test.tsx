@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 
+import { buildLeg } from '../../../test/factories';
 import { buildIncomingFile, createFakeFiles } from '../../../test/fakes/files';
 import { createFakeQrScanner } from '../../../test/fakes/qrScanner';
 import { pressControl } from '../../../test/interactions';
@@ -33,6 +34,15 @@ test('a file preselects Merge, and says what it adds', async () => {
   await pickFile(fileText);
 
   expect(await screen.findByRole('radio', { name: /Adds 1 tour\./ })).toBeChecked();
+});
+
+test('the preview shows the distance of a long recorded tour', async () => {
+  const positions = Array.from({ length: 4000 }, (_, index) => ({ lat: index / 3999, lon: 0 }));
+  const waypoints = buildLeg(tour.id, null, positions);
+
+  await pickFile(JSON.stringify(buildExportFile({ tours: [tour], waypoints })));
+
+  expect(await screen.findByText('111 km')).toBeOnTheScreen();
 });
 
 test('a double tap on Import adds one copy', async () => {

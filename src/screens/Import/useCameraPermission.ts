@@ -28,13 +28,13 @@ export function useCameraPermission(): CameraAccess {
     return () => subscription.remove();
   }, [qrScanner]);
 
-  function update(answer: Promise<CameraPermission>): void {
+  function applyAnswer(answer: Promise<CameraPermission>): void {
     answer.then(setPermission, () => setPermission('unavailable'));
   }
 
   return {
     permission,
-    request: () => update(qrScanner.requestPermission()),
-    openSettings: () => update(qrScanner.openSettings().then(qrScanner.getPermission)),
+    request: () => applyAnswer(qrScanner.requestPermission()),
+    openSettings: () => applyAnswer(qrScanner.openSettings().then(qrScanner.getPermission)),
   };
 }

@@ -21,7 +21,7 @@ export function useImportAction(): ImportAction {
   // The button can still be tapped while the screen slides away.
   const hasImported = useRef(false);
 
-  function leave([tourId, ...otherTourIds]: string[]): void {
+  function leaveScreen([tourId, ...otherTourIds]: string[]): void {
     if (!navigation.isFocused()) return;
     if (tourId && otherTourIds.length === 0) {
       navigation.dispatch(StackActions.replace('TourDetail', { tourId }));
@@ -45,7 +45,7 @@ export function useImportAction(): ImportAction {
     clearFilter();
     playHaptic('success');
     showSnackbar(successMessage);
-    leave(result.value);
+    leaveScreen(result.value);
   }
 
   return { ...task, start };
