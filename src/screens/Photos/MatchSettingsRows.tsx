@@ -1,7 +1,6 @@
-import { ListRow } from '../../components/ListRow';
-import { Stepper } from '../../components/Stepper';
 import { formatShortDistance } from '../../format/shortDistance';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
+import { StepperRow } from '../Settings/StepperRow';
 import { formatWindow } from './photoText';
 
 const RADII_M = [50, 100, 250, 500, 1000, 2000, 5000];
@@ -11,31 +10,23 @@ export function MatchSettingsRows() {
   const { photoRadiusM, photoWindowH, unit } = useSettingsStore();
   return (
     <>
-      <ListRow
+      <StepperRow
         icon="map-marker-radius-outline"
         title="Radius"
-        trailing={
-          <Stepper
-            label="Photo radius"
-            steps={RADII_M}
-            value={photoRadiusM}
-            formatValue={(value) => formatShortDistance(value, unit)}
-            onChange={(value) => updateSettings({ photoRadiusM: value })}
-          />
-        }
+        label="Photo radius"
+        steps={RADII_M}
+        value={photoRadiusM}
+        formatValue={(value) => formatShortDistance(value, unit)}
+        onChange={(value) => updateSettings({ photoRadiusM: value })}
       />
-      <ListRow
+      <StepperRow
         icon="clock-outline"
         title="Time window"
-        trailing={
-          <Stepper
-            label="Photo time window"
-            steps={WINDOWS_H}
-            value={photoWindowH}
-            formatValue={formatWindow}
-            onChange={(value) => updateSettings({ photoWindowH: value })}
-          />
-        }
+        label="Photo time window"
+        steps={WINDOWS_H}
+        value={photoWindowH}
+        formatValue={formatWindow}
+        onChange={(value) => updateSettings({ photoWindowH: value })}
       />
     </>
   );

@@ -11,6 +11,7 @@ import { colors, radii, sizes, spacing } from '../../config/theme';
 import { getLegProgress, type Recording } from '../../domain/recording/recording';
 import { formatDistance, formatDuration } from '../../format/numbers';
 import { useDevice } from '../../hooks/useDevice';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useTourRoute } from '../../hooks/useRecords';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { RecordingDot } from './RecordingDot';
@@ -47,7 +48,8 @@ function useProgressText({ tourId, lastWaypointId }: Recording): string {
 export function ActiveRecording({ recording, onStop }: ActiveRecordingProps) {
   const { location } = useDevice();
   const hasBackgroundAccess = useHasBackgroundAccess();
-  const elapsedMs = useElapsedMs(recording);
+  const isNarrow = useIsNarrowWindow();
+  const durationText = formatDuration(useElapsedMs(recording)).replace(/ /g, '\u00A0');
   const progressText = useProgressText(recording);
 
   return (
@@ -55,12 +57,18 @@ export function ActiveRecording({ recording, onStop }: ActiveRecordingProps) {
       <Row gap={spacing.sm}>
         <RecordingDot size={20} />
         <View style={styles.texts}>
-          <Text variant="row">Recording · {formatDuration(elapsedMs)}</Text>
+          <Text variant="row">Recording · {durationText}</Text>
           <Text variant="metadata" numberOfLines={2}>
             {progressText}
           </Text>
         </View>
-        <Button label="Stop" icon="stop" variant="highlight" isCompact onPress={onStop} />
+        <Button
+          label="Stop"
+          icon={isNarrow ? undefined : 'stop'}
+          variant="highlight"
+          isCompact
+          onPress={onStop}
+        />
       </Row>
       {!hasBackgroundAccess && (
         <Touchable style={styles.warning} onPress={() => void location.openSettings()}>

@@ -1,18 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTour } from '../../../test/factories';
 import { createFakeFiles } from '../../../test/fakes/files';
 import { createFakeLocation } from '../../../test/fakes/location';
+import { pressControl } from '../../../test/interactions';
 import { createRecordingFixture } from '../../../test/recordingFixture';
 import { renderApp } from '../../../test/renderApp';
 import { getRecording, saveRecording } from '../../db/recording';
 import { RECORDING_TIMEOUT_MS } from '../../domain/recording/recording';
 import { deleteAllData } from '../../services/cleanup';
 import { deleteRecord } from '../../services/edits';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function pressRecord({ type = 'car', ...access } = {}) {
   const tour = buildTour({ type });
@@ -24,7 +21,7 @@ async function pressRecord({ type = 'car', ...access } = {}) {
     records,
     device: { location },
   });
-  await pressButton('Record');
+  await pressControl('Record');
   return location;
 }
 
@@ -42,7 +39,7 @@ test.each([
 ])('%s: the app links to the system settings and does not record', async (_, access) => {
   const location = await pressRecord(access);
 
-  await pressButton('Open settings');
+  await pressControl('Open settings');
 
   await waitFor(() => expect(location).toMatchObject({ openSettingsCount: 1, request: null }));
 });
@@ -56,7 +53,7 @@ test('with foreground permission alone it records and says what will be missed',
 test('a hike offers the finer preset', async () => {
   const location = await pressRecord({ type: 'hike' });
 
-  await pressButton('Start recording');
+  await pressControl('Start recording');
 
   await screen.findByRole('button', { name: 'Stop' });
   expect(location.request).toMatchObject({ intervalS: 15, minMoveM: 25 });
@@ -107,7 +104,7 @@ test('after the timeout the tour offers to continue', async () => {
     device: { location },
   });
 
-  await pressButton('Continue recording');
+  await pressControl('Continue recording');
 
   expect(await screen.findByRole('button', { name: 'Stop' })).toBeOnTheScreen();
 });

@@ -46,7 +46,10 @@ function SyncRows() {
       <SwitchRow
         icon="cloud-sync-outline"
         title="Sync"
-        subtitle={email ?? 'Sign in to have your logbook on all your devices'}
+        // The zero-width space lets a long address wrap at its @, and not inside a word.
+        subtitle={
+          email?.replace('@', '\u200B@') ?? 'Sign in to have your logbook on all your devices'
+        }
         isOn={isEnabled && email !== null}
         onChange={handleSyncChange}
       />

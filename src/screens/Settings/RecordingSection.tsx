@@ -1,10 +1,9 @@
 import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Stepper } from '../../components/Stepper';
 import { formatShortDistance } from '../../format/shortDistance';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { formatInterval } from '../Recording/detailText';
+import { StepperRow } from './StepperRow';
 
 const INTERVALS_S = [5, 10, 15, 30, 60, 120, 300, 600];
 const MIN_MOVES_M = [10, 25, 50, 100, 200, 500, 1000];
@@ -15,31 +14,23 @@ export function RecordingSection() {
     <>
       <SectionHeading title="Recording" detail="Between points" />
       <Card variant="list">
-        <ListRow
+        <StepperRow
           icon="timer-outline"
           title="Interval"
-          trailing={
-            <Stepper
-              label="Waypoint interval"
-              steps={INTERVALS_S}
-              value={waypointIntervalS}
-              formatValue={formatInterval}
-              onChange={(value) => updateSettings({ waypointIntervalS: value })}
-            />
-          }
+          label="Waypoint interval"
+          steps={INTERVALS_S}
+          value={waypointIntervalS}
+          formatValue={formatInterval}
+          onChange={(value) => updateSettings({ waypointIntervalS: value })}
         />
-        <ListRow
+        <StepperRow
           icon="map-marker-distance"
           title="Distance"
-          trailing={
-            <Stepper
-              label="Waypoint step"
-              steps={MIN_MOVES_M}
-              value={waypointMinMoveM}
-              formatValue={(value) => formatShortDistance(value, unit)}
-              onChange={(value) => updateSettings({ waypointMinMoveM: value })}
-            />
-          }
+          label="Waypoint step"
+          steps={MIN_MOVES_M}
+          value={waypointMinMoveM}
+          formatValue={(value) => formatShortDistance(value, unit)}
+          onChange={(value) => updateSettings({ waypointMinMoveM: value })}
         />
       </Card>
     </>

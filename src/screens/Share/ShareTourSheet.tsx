@@ -98,13 +98,6 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       footer={
         <>
           {task.errorMessage && <Notice tone="danger" message={task.errorMessage} />}
-          {/* In the footer, so that a code that fills a small screen cannot hide it. */}
-          <SwitchRow
-            title="Include diary and notes"
-            subtitle={`${includesDiary ? 'With' : 'Only'} ${texts.content}`}
-            isOn={includesDiary}
-            onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
-          />
           {footer}
         </>
       }
@@ -115,6 +108,13 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       )}
       {records && mode === 'qr' && <QrShare records={records} share={qrShare} />}
       {records && mode !== 'qr' && <FileShare records={records} format={format} />}
+      <SwitchRow
+        icon="notebook-outline"
+        title="Include diary and notes"
+        subtitle={`${includesDiary ? 'With' : 'Only'} ${texts.content}`}
+        isOn={includesDiary}
+        onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
+      />
     </Sheet>
   );
 }

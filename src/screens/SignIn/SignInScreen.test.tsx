@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildTour } from '../../../test/factories';
 import { createFakeTokenStorage } from '../../../test/fakes/tokenStorage';
 import { TEST_CODE, TEST_EMAIL } from '../../../test/fakes/syncServer';
+import { pressControl } from '../../../test/interactions';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { connectFakeServer } from '../../../test/sync/appServer';
 import { createSyncedPair } from '../../../test/sync/device';
@@ -14,14 +15,9 @@ let server;
 beforeEach(() => (server = connectFakeServer()));
 afterEach(() => jest.restoreAllMocks());
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function requestCode(email = TEST_EMAIL) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
-  await pressButton('Send me a code');
+  await pressControl('Send me a code');
 }
 
 async function enterCode(code) {
@@ -55,7 +51,7 @@ test('opens on the first launch, even with an earlier install’s token', async 
 
 test('"Use without sync" leads to Tours without a request', async () => {
   await renderApp({ route: null, records: { tours: [tour] } });
-  await pressButton('Use without sync');
+  await pressControl('Use without sync');
   await waitForRoute('Tours');
   expect(server.requests).toEqual([]);
 });
@@ -97,7 +93,7 @@ test('after five wrong codes a new one can be requested and used', async () => {
   for (let index = 0; index < 5; index++) await enterCode('000000');
   expect(await screen.findByText(/^Too many attempts/)).toBeOnTheScreen();
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
   await enterCode(TEST_CODE);
 
   await waitForRoute('Tours');
@@ -116,7 +112,7 @@ test('a code stays in place without a connection, and can be sent again', async 
   server.refuseNext('verifyCode', null);
   await enterCode(TEST_CODE);
   await screen.findByText(/^No connection/);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   await waitForRoute('Tours');
 });
 
@@ -129,7 +125,7 @@ test('offers a new code after the countdown', async () => {
 
 test('"Change address" returns to the address as typed', async () => {
   await openCodeStep();
-  await pressButton('Change address');
+  await pressControl('Change address');
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(TEST_EMAIL);
 });
 
@@ -152,15 +148,15 @@ describe('with the tours of another account on the phone', () => {
   test('adding uploads them', async () => {
     await openQuestion();
     fireEvent.press(screen.getByRole('radio', { name: /^Add them/ }));
-    await pressButton('Continue');
+    await pressControl('Continue');
     await waitFor(() => expect(server.getRecords('other@example.com').tours).toEqual([tour]));
   });
 
   test('removing erases them after a confirmation', async () => {
     const device = await openQuestion();
     fireEvent.press(screen.getByRole('radio', { name: /^Remove them/ }));
-    await pressButton('Continue');
-    await pressButton('Remove');
+    await pressControl('Continue');
+    await pressControl('Remove');
     await waitForRoute('Tours');
     expect((await device.read()).tours).toEqual([]);
   });

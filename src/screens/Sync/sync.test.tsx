@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDatabase } from '../../../test/database';
 import { buildPlace, buildPlaces, buildTour } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { connectFakeServer, renderSignedInApp } from '../../../test/sync/appServer';
 import { createDevice, readAllRecords } from '../../../test/sync/device';
@@ -15,11 +16,6 @@ const records = { tours: [tour] };
 let server;
 
 beforeEach(() => (server = connectFakeServer({ pageSize: 1 })));
-
-async function pressButton(name) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
-}
 
 function syncNow() {
   return act(() => useSyncStatusStore.getState().syncNow());
@@ -91,7 +87,7 @@ test('a tour deleted elsewhere is offered for restoring, with its edit', async (
   await otherDevice.sync();
   act(() => device.network.setOnline(true));
 
-  await pressButton('Restore');
+  await pressControl('Restore');
 
   await waitFor(() =>
     expect(server.getRecords().tours).toMatchObject([{ name: 'Dolomites', deleted: false }]),
@@ -121,14 +117,14 @@ describe('the Sync screen', () => {
     server.refuseNext('pull', 429, { retryAfterMs: 3_600_000 });
     await renderSignedInApp(server, { route, records });
     await screen.findByText('1 change waits for the server');
-    await pressButton('Sync now');
+    await pressControl('Sync now');
     expect(await screen.findByText(/^Last synced/)).toBeOnTheScreen();
   });
 
   test('lists a failed record with its reason, and opens it', async () => {
     const places = [buildPlace({ tourId: tour.id, name: '' })];
     await renderSignedInApp(server, { route, records: { ...records, places } });
-    await pressButton(/Enter a name/);
+    await pressControl(/Enter a name/);
     expect(getCurrentRoute()).toMatchObject({
       name: 'PlaceEdit',
       params: { placeId: places[0].id },
@@ -138,15 +134,15 @@ describe('the Sync screen', () => {
   test('sign-out warns of unsent changes', async () => {
     await renderSignedInApp(server, { route, records, isOnline: false });
     await screen.findByText('1 change waits for a connection');
-    await pressButton('Sign out');
+    await pressControl('Sign out');
     expect(await screen.findByText(/^1 change hasn’t reached your account/)).toBeOnTheScreen();
   });
 
   test('sign-out ends the session and keeps the logbook', async () => {
     const { database, device, token } = await renderSignedInApp(server, { route, records });
     await screen.findByText('Up to date');
-    await pressButton('Sign out');
-    await pressButton('Sign out');
+    await pressControl('Sign out');
+    await pressControl('Sign out');
     await screen.findByText('Signed out');
 
     expect(await device.tokenStorage.getToken()).toBeNull();
@@ -157,8 +153,8 @@ describe('the Sync screen', () => {
   test('deleting the account empties the server and keeps the logbook', async () => {
     const { database } = await renderSignedInApp(server, { route, records });
     await screen.findByText('Up to date');
-    await pressButton('Delete account');
-    await pressButton('Delete account');
+    await pressControl('Delete account');
+    await pressControl('Delete account');
     await screen.findByText(/^Account deleted/);
 
     expect(server.getRecords().tours).toEqual([]);
@@ -168,8 +164,8 @@ describe('the Sync screen', () => {
   test('a failed account deletion is reported', async () => {
     await renderSignedInApp(server, { route });
     server.refuseNext('deleteAccount', null);
-    await pressButton('Delete account');
-    await pressButton('Delete account');
+    await pressControl('Delete account');
+    await pressControl('Delete account');
     expect(await screen.findByText(/^Couldn’t delete your account/)).toBeOnTheScreen();
   });
 });
