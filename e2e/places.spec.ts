@@ -1,8 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Place } from '../src/domain/records';
 import { buildPlaces, buildTour } from '../test/factories';
-import { expect, openApp, restartApp, runControl, test } from './support';
+import { expect, getButton, openApp, restartApp, runControl, test } from './support';
 
 /** In a browser, a press begins only after a short delay. */
 const HOLD_DURATION_MS = 300;
@@ -12,10 +12,6 @@ const THREE_PLACES = [
   { name: 'Innsbruck', lat: 47.269, lon: 11.404 },
   { name: 'Salzburg', lat: 47.81, lon: 13.055 },
 ];
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openTour(page: Page, places: Partial<Place>[] = []): Promise<void> {
   const tour = buildTour();

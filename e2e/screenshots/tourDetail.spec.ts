@@ -1,18 +1,20 @@
-import type { Page } from '@playwright/test';
-
 import { buildDemoLogbook } from '../../dev/demo/buildDemoLogbook';
 import { buildLeg, buildPlace, buildPlaces, buildTour } from '../../test/factories';
-import { captureScreen, expect, navigateTo, openApp, runControl, test } from '../support';
+import {
+  captureScreen,
+  expect,
+  getButton,
+  navigateTo,
+  openApp,
+  runControl,
+  test,
+} from '../support';
 
 const demo = buildDemoLogbook();
 const lagoon = demo.places.find(({ name }) => name === 'Jökulsárlón')!;
 const LONG_NAME = 'Llanfairpwllgwyngyll and the long way round by the coast, '.repeat(2).trim();
 
 test.use({ expectedConsoleMessage: /status of 503/ });
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('tour detail', async ({ page }) => {
   await openApp(page, { logbook: 'demo' });
@@ -23,7 +25,7 @@ test('tour detail', async ({ page }) => {
   await page.getByTestId('place-row').nth(1).click();
   await captureScreen(page, 'tour-detail-selected');
 
-  await clickButton(page, 'Expand the panel');
+  await getButton(page, 'Expand the panel').click();
   await captureScreen(page, 'tour-detail-expanded');
 
   await page.getByRole('tab', { name: 'Stats' }).click();
@@ -35,7 +37,7 @@ test('tour detail', async ({ page }) => {
   await page.getByRole('tab', { name: 'Diary' }).click();
   await captureScreen(page, 'tour-detail-diary');
 
-  await clickButton(page, 'Tour menu');
+  await getButton(page, 'Tour menu').click();
   await captureScreen(page, 'tour-detail-menu');
 });
 
@@ -91,7 +93,7 @@ test('place detail and edit', async ({ page }) => {
   await page.getByText('Copy coordinates').scrollIntoViewIfNeeded();
   await captureScreen(page, 'place-detail-end');
 
-  await clickButton(page, 'Edit place');
+  await getButton(page, 'Edit place').click();
   await captureScreen(page, 'place-edit');
 
   await page.getByText(/As the clocks showed/).scrollIntoViewIfNeeded();
@@ -130,7 +132,7 @@ test('new place', async ({ page }) => {
   await search.fill('munich');
   await captureScreen(page, 'place-search-offline');
 
-  await clickButton(page, 'Clear search');
-  await clickButton(page, 'Save');
+  await getButton(page, 'Clear search').click();
+  await getButton(page, 'Save').click();
   await captureScreen(page, 'place-edit-errors');
 });

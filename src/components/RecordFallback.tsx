@@ -17,8 +17,8 @@ interface RecordFallbackProps {
 function FallbackContent({ recordName, queries }: RecordFallbackProps) {
   const navigation = useNavigation();
   if (queries.some((query) => query.isError)) {
-    const reload = () => queries.forEach((query) => void query.refetch());
-    return <ErrorState title={`Couldn’t open this ${recordName}`} onRetry={reload} />;
+    const refetchQueries = () => queries.forEach((query) => void query.refetch());
+    return <ErrorState title={`Couldn’t open this ${recordName}`} onRetry={refetchQueries} />;
   }
   if (queries.some((query) => query.isFetching) || queries.every((query) => query.data !== null)) {
     return (
@@ -40,7 +40,7 @@ function FallbackContent({ recordName, queries }: RecordFallbackProps) {
   );
 }
 
-/** Stands in for the screen of a record that is loading, failed to load or has been deleted. */
+/** Replaces the screen of a record that is loading, failed to load or has been deleted. */
 export function RecordFallback({
   recordName,
   queries,

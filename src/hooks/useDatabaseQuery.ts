@@ -11,7 +11,7 @@ type QueryOptions<Data> = Pick<
 
 /**
  * Loads data for a screen, and again whenever the topic at the start of `key` changes. A screen
- * that is covered by another catches up when it regains focus.
+ * that is covered by another refetches when it regains focus.
  */
 export function useDatabaseQuery<Data>(
   key: readonly [topic: string, ...unknown[]],

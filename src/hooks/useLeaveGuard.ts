@@ -6,7 +6,7 @@ import { requestConfirmation } from '../stores/confirmationStore';
 
 /**
  * Asks before the screen is removed while `isDirty`, by a button, a gesture or Android's back key.
- * Returns a function that lifts the guard: call it after a save, before navigating away.
+ * Returns a function that disables the guard: call it after a save, before navigating away.
  */
 export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();

@@ -68,7 +68,7 @@ export function saveDiaryEntry(
   return writeRecords(database, async (transaction) => {
     if ('entryId' in target) {
       const changes = getChangedFields(baseFields, fields);
-      // New writing outweighs a deletion that another device synced while the editor was open.
+      // Changed text overrides a deletion that another device synced while the editor was open.
       const restoration = changes.text === undefined ? {} : { deleted: false };
       await patchRecords(transaction, { diary: [{ id, ...changes, ...restoration }] });
     } else {

@@ -19,7 +19,7 @@ export function filterCatalog(groups: CatalogGroup[], query: string): CatalogGro
     .filter(({ items }) => items.length > 0);
 }
 
-/** The first `count` distinct suggestions, of which the last gives way to a missing `selected`. */
+/** The first `count` distinct suggestions. If they lack `selected`, it replaces the last. */
 export function getQuickValues<Value>(
   suggestions: Value[],
   selected: Value,

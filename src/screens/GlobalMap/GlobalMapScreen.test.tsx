@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { createTestDatabase } from '../../../test/database';
 import { buildPlaces, buildTour } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { toggleFacetValue } from '../../stores/filterStore';
 import { updateSettings } from '../../stores/settingsStore';
@@ -24,10 +25,6 @@ async function renderGlobalMap(records = { tours: [alps, coast], places }) {
   return device.map;
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('the totals follow the chosen unit', async () => {
   updateSettings({ unit: 'mi' });
   await renderGlobalMap({ tours: [alps], places: places.slice(0, 2) });
@@ -42,21 +39,21 @@ test("a place's color overrides its tour's", async () => {
 
 test("a callout shows the day of arrival in the place's time zone", async () => {
   await renderGlobalMap();
-  pressButton('Porto');
+  await pressControl('Porto');
   expect(screen.getByText('Coast · 4 Aug 2024')).toBeOnTheScreen();
 });
 
 test('a pressed cluster opens into its places', async () => {
   await renderGlobalMap();
-  pressButton('2 places: Alps');
+  await pressControl('2 places: Alps');
   expect(screen.getByRole('button', { name: 'Freising' })).toBeOnTheScreen();
 });
 
 test('a cluster on one coordinate lists its places, and each leads to its screen', async () => {
   const [hotel] = buildPlaces(coast.id, [{ ...MUNICH, name: 'Hotel' }]);
   await renderGlobalMap({ tours: [alps, coast], places: [places[0], hotel] });
-  pressButton('2 places');
-  pressButton(/^Hotel, Coast/);
+  await pressControl('2 places');
+  await pressControl(/^Hotel, Coast/);
   expect(getCurrentRoute()).toMatchObject({ name: 'PlaceDetail', params: { placeId: hotel.id } });
 });
 
@@ -80,13 +77,13 @@ test('the filter removes lines, and fits the rest after a gesture', async () => 
 test('a filter without results can be cleared', async () => {
   await renderGlobalMap();
   act(() => toggleFacetValue('type', 'boat'));
-  pressButton('Clear filter');
+  await pressControl('Clear filter');
   expect(screen.getByLabelText('2 tours')).toBeOnTheScreen();
 });
 
 test('the style switch changes the map', async () => {
   const map = await renderGlobalMap();
-  pressButton('Map style');
+  await pressControl('Map style');
   fireEvent.press(await screen.findByText('Hybrid'));
   expect(map.getView().mapStyle).toBe('hybrid');
 });
@@ -94,7 +91,7 @@ test('the style switch changes the map', async () => {
 test('an empty logbook leads to a new tour', async () => {
   await renderApp({ route: 'GlobalMap' });
   await screen.findByText('Every tour you log appears here.');
-  pressButton('New tour');
+  await pressControl('New tour');
   expect(getCurrentRoute().name).toBe('TourEdit');
 });
 
@@ -104,7 +101,7 @@ test('a failed load can be retried', async () => {
   await renderApp({ route: 'GlobalMap', database });
   await screen.findByText('Couldn’t load your map');
   await database.run('ALTER TABLE missing_lines RENAME TO tour_lines');
-  pressButton('Try again');
+  await pressControl('Try again');
   expect(await screen.findByLabelText('2 tours')).toBeOnTheScreen();
 });
 
@@ -120,7 +117,7 @@ describe('with tours too far apart for one view', () => {
 
   test('a button leads to the other tours', async () => {
     const map = await renderGlobalMap(records);
-    pressButton('1 more tour elsewhere');
+    await pressControl('1 more tour elsewhere');
     expect(map.getView().camera.center.lon).toBeCloseTo(178);
   });
 

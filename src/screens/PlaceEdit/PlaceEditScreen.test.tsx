@@ -41,7 +41,15 @@ describe('fields', () => {
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('200');
   });
 
-  test('a kind brings its default symbol', async () => {
+  test('saving without a position says how to set one', async () => {
+    await renderPlaceEditor();
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Search or tap the map first.')).toBeOnTheScreen();
+  });
+
+  test('a kind sets its default symbol', async () => {
     const { getStoredPlaces } = await renderPlaceEditor({ position: MUNICH });
 
     await pressControl('Overnight', 'radio');
@@ -50,7 +58,7 @@ describe('fields', () => {
     expect(await getStoredPlaces()).toMatchObject([{ kind: 'overnight', symbol: 'bed' }]);
   });
 
-  test('a kind leaves a chosen symbol alone', async () => {
+  test('a kind does not replace a chosen symbol', async () => {
     const items = [{ ...CALAIS, symbol: 'tent' }];
     const { getStoredPlaces } = await renderPlaceEditor({ items, editedIndex: 0 });
 
@@ -167,12 +175,19 @@ describe('saving', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stop 1');
   });
 
-  test('a change that arrives during an edit is neither shown nor overwritten', async () => {
+  test('a concurrent change does not replace the values of the form', async () => {
     const editor = await renderPlaceEditor({ items: [CALAIS], editedIndex: 0 });
-    await changeText('Notes', 'Ferry');
 
     await act(() => updatePlace(editor.database, editor.places[0]!.id, { name: 'Port' }));
+
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Calais');
+  });
+
+  test('saving keeps a concurrent change to another field', async () => {
+    const editor = await renderPlaceEditor({ items: [CALAIS], editedIndex: 0 });
+    await changeText('Notes', 'Ferry');
+    await act(() => updatePlace(editor.database, editor.places[0]!.id, { name: 'Port' }));
+
     await saveAndClose();
 
     expect(await editor.getStoredPlaces()).toMatchObject([{ name: 'Port', notes: 'Ferry' }]);

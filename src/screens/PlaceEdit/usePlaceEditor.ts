@@ -69,17 +69,17 @@ export function usePlaceEditor(
   }
 
   async function saveAndClose(): Promise<void> {
-    if (isAwaitingNext || (await form.submit())) closeScreens(1);
+    if (isAwaitingNext || (await form.submitForm())) closeScreens(1);
   }
 
   async function saveAndAddNext(): Promise<void> {
     if (isAwaitingNext) return onNextPlace();
-    if (!(await form.submit())) return;
+    if (!(await form.submitForm())) return;
     showSnackbar(`Added ${form.values.name.trim()}`);
     setHasAddedPlace(true);
     writes.startNextPlace();
-    placementChoice.advance();
-    form.clear();
+    placementChoice.advanceIndex();
+    form.clearForm();
     onNextPlace();
   }
 

@@ -49,8 +49,8 @@ export interface PlaceFormState {
   /** Sets the position, and the name unless the user has given one. */
   applyChoice: (choice: SearchChoice) => void;
   /** Resolves true if the values were valid and have been stored. */
-  submit: () => Promise<boolean>;
-  clear: () => void;
+  submitForm: () => Promise<boolean>;
+  clearForm: () => void;
 }
 
 function getInitialValues({
@@ -96,7 +96,7 @@ export function usePlaceForm(options: PlaceFormOptions): PlaceFormState {
     if (isReplaceable(values.name)) setProposedName(nextName);
   }
 
-  async function submit(): Promise<boolean> {
+  async function submitForm(): Promise<boolean> {
     const invalidFields = Object.keys(validatePlaceForm(values, storedPlace));
     if (invalidFields.length > 0) options.onInvalid(invalidFields as (keyof PlaceFormValues)[]);
     return Boolean(await formik.submitForm());
@@ -110,7 +110,7 @@ export function usePlaceForm(options: PlaceFormOptions): PlaceFormState {
     setValues,
     setKind,
     applyChoice,
-    submit,
-    clear: () => formik.resetForm({ values: BLANK_VALUES }),
+    submitForm,
+    clearForm: () => formik.resetForm({ values: BLANK_VALUES }),
   };
 }

@@ -15,7 +15,7 @@ export interface PlacementChoice {
   isAtEnd: boolean;
   setIsAtEnd: (isAtEnd: boolean) => void;
   /** Prepares for the next place, which follows the saved one if that went into a chosen leg. */
-  advance: () => void;
+  advanceIndex: () => void;
 }
 
 /** `values` is null for a place that is already in the route. */
@@ -45,7 +45,7 @@ export function usePlacement(
     offeredIndex,
     isAtEnd,
     setIsAtEnd,
-    advance() {
+    advanceIndex() {
       setInsertIndex(insertIndex === undefined || isAtEnd ? undefined : insertIndex + 1);
       setIsAtEnd(false);
     },

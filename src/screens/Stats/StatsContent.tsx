@@ -85,7 +85,7 @@ export function StatsContent({ tours }: { tours: TourSummary[] }) {
       ) : (
         !countries && <Skeleton height={120} />
       )}
-      {/* The sheet gives way to a tour that is opened from it, and is there again on return. */}
+      {/* A portal would cover the next screen, so the sheet is unmounted until focus returns. */}
       {selection && isFocused && (
         <ToursSheet
           selection={selection}

@@ -25,7 +25,7 @@ interface YearChartProps {
   onYearPress: (group: TourGroup<number>) => void;
 }
 
-/** Columns that do not fit are sized to leave half of one in view, which invites scrolling. */
+/** If the columns overflow, half of one stays visible to show that the chart scrolls. */
 function getColumnWidth(availableWidth: number, columnCount: number): number {
   const fittingCount = availableWidth / MIN_COLUMN_WIDTH;
   const visibleCount =

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, motion, radii, spacing } from '../../config/theme';
 import { SHEET_INDEX, type SheetLayout } from './useSheetLayout';
 
-/** Lets a tap that wobbles a little still reach the tabs. */
+/** A touch that moves less than this many points stays a press on the tabs. */
 const PAN_ACTIVATION_OFFSET: [number, number] = [-8, 8];
 
 const HeaderContext = createContext<ReactNode>(null);
