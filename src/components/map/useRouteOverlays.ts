@@ -1,14 +1,10 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { MapDot, MapLine } from '../../device/map';
 import { projectDots, selectDots } from '../../domain/map/dots';
-import {
-  LINE_WINDOW_MARGIN,
-  rankLine,
-  ROUTE_VERTEX_BUDGET,
-  selectLineParts,
-} from '../../domain/map/lines';
+import { LINE_WINDOW_MARGIN, ROUTE_VERTEX_BUDGET, selectLineParts } from '../../domain/map/lines';
 import type { LatLon } from '../../domain/geo/coordinates';
+import { createLineRanker } from '../../domain/map/lineRanker';
 import type { Viewport } from '../../domain/map/viewport';
 import type { Tour } from '../../domain/records';
 import type { Leg } from '../../domain/route/route';
@@ -25,7 +21,8 @@ export function useRouteLines(
 ): MapLine[] {
   const width = useSettingsStore((settings) => settings.lineWidth);
   const detailWindow = useDetailWindow(viewport, LINE_WINDOW_MARGIN);
-  const line = useMemo(() => rankLine(tour.id, drawnLine), [tour.id, drawnLine]);
+  const [rankLine] = useState(createLineRanker);
+  const line = useMemo(() => rankLine(tour.id, drawnLine), [rankLine, tour.id, drawnLine]);
   const parts = useMemo(
     () => (detailWindow ? selectLineParts([line], detailWindow, ROUTE_VERTEX_BUDGET) : []),
     [line, detailWindow],

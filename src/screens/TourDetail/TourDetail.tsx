@@ -6,7 +6,7 @@ import { playHaptic } from '../../components/haptics';
 import { IconButton } from '../../components/IconButton';
 import { MapScrim } from '../../components/map/MapScrim';
 import { RouteMap, type RouteMapHandle } from '../../components/map/RouteMap';
-import { colors, spacing } from '../../config/theme';
+import { colors, sizes, spacing } from '../../config/theme';
 import type { LatLon } from '../../domain/geo/coordinates';
 import type { Place } from '../../domain/records';
 import type { Leg } from '../../domain/route/route';
@@ -25,6 +25,9 @@ import { TourTopBar } from './TourTopBar';
 import type { PlaceSelection } from './usePlaceScrolling';
 import { SHEET_INDEX, useSheetLayout } from './useSheetLayout';
 
+/** On less map than this, the fit button would cover the top bar. */
+const MIN_MAP_HEIGHT_FOR_BUTTON = sizes.touchTarget + spacing.md;
+
 interface TourDetailProps {
   tour: TourSummary;
   legs: Leg[];
@@ -40,6 +43,8 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
   const livePosition = useLivePosition(tour.id);
   const hasPlaces = legs.length > 1;
   const hasRoute = hasPlaces || Boolean(legs[0]?.waypoints.length);
+
+  const mapHeight = layout.containerHeight - layout.mapPadding.top - layout.mapPadding.bottom;
 
   function showTab(nextTab: TourTab): void {
     onTabChange(nextTab);
@@ -84,7 +89,7 @@ export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
         <MapScrim />
         <SheetBackdrop layout={layout} />
         <TourTopBar tour={tour} hasRoute={hasRoute} />
-        {hasRoute && (
+        {hasRoute && mapHeight >= MIN_MAP_HEIGHT_FOR_BUTTON && (
           <IconButton
             icon="fit-to-screen-outline"
             label="Show the whole route"

@@ -55,6 +55,15 @@ test('a tour with only waypoints has a distance and no places', async () => {
   expect(screen.getByText('A path without places')).toBeOnTheScreen();
 });
 
+test('the fit button is hidden when the sheet leaves no room for it', async () => {
+  await renderTour();
+  const fitButton = screen.getByLabelText('Show the whole route');
+
+  fireEvent(fitButton, 'layout', { nativeEvent: { layout: { height: 340 } } });
+
+  expect(screen.queryByLabelText('Show the whole route')).toBeNull();
+});
+
 test('pressing a marker selects its row', async () => {
   await renderTour();
 
