@@ -66,7 +66,7 @@ export function QrShare({ records, share }: QrShareProps) {
         </Text>
         {share.records.waypoints.length < records.waypoints.length && (
           <Text variant="metadata" align="center">
-            The recorded path doesn’t fit in a code. Share&nbsp;the&nbsp;file to include it.
+            {'The recorded path doesn’t fit in a code.\nShare the file to include it.'}
           </Text>
         )}
       </View>
