@@ -49,7 +49,12 @@ export function PlaceDetail({ place, tour }: { place: Place; tour: Tour }) {
           <PositionActions place={place} />
         </View>
       </Animated.ScrollView>
-      <PlaceTopBar name={place.name} scrollOffset={scrollOffset} onEdit={openEditor} />
+      <PlaceTopBar
+        name={place.name}
+        headingTop={PICTURE_HEIGHT - HEADING_OVERLAP}
+        scrollOffset={scrollOffset}
+        onEdit={openEditor}
+      />
     </View>
   );
 }

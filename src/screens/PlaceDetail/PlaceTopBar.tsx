@@ -5,31 +5,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { colors, sizes, spacing } from '../../config/theme';
+import { colors, sizes, spacing, typography } from '../../config/theme';
 
-/** The scroll offsets between which the heading passes under the bar. */
-const FADE_RANGE = [110, 170];
+/** The scroll distance over which the bar's background, and later its title, fades in. */
+const FADE_DISTANCE = 24;
 
 interface PlaceTopBarProps {
   name: string;
+  /** The distance from the top of the scrolled content to the place's heading. */
+  headingTop: number;
   scrollOffset: SharedValue<number>;
   onEdit: () => void;
 }
 
-/** Floats over the picture, and turns opaque before any text reaches the status bar. */
-export function PlaceTopBar({ name, scrollOffset, onEdit }: PlaceTopBarProps) {
+function useFadeIn(scrollOffset: SharedValue<number>, startOffset: number) {
+  return useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get() - startOffset, [0, FADE_DISTANCE], [0, 1], 'clamp'),
+  }));
+}
+
+/** Turns opaque before the heading reaches it, and shows the name once it covers the heading. */
+export function PlaceTopBar({ name, headingTop, scrollOffset, onEdit }: PlaceTopBarProps) {
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), FADE_RANGE, [0, 1], 'clamp'),
-  }));
-
+  const headingOffset = headingTop - (paddingTop + sizes.touchTarget + spacing.sm);
+  const backgroundStyle = useFadeIn(scrollOffset, headingOffset - FADE_DISTANCE);
+  const titleStyle = useFadeIn(scrollOffset, headingOffset + typography.headline.lineHeight);
   return (
     <View style={[styles.bar, { paddingTop }]}>
-      <Animated.View aria-hidden style={[styles.background, { paddingTop }, fadeStyle]}>
-        <Text variant="heading" align="center" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {name}
-        </Text>
+      <Animated.View aria-hidden style={[styles.background, { paddingTop }, backgroundStyle]}>
+        <Animated.View style={titleStyle}>
+          <Text variant="heading" align="center" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {name}
+          </Text>
+        </Animated.View>
       </Animated.View>
       <IconButton icon="chevron-left" label="Back" variant="glass" onPress={navigation.goBack} />
       <IconButton icon="pencil-outline" label="Edit place" variant="glass" onPress={onEdit} />
