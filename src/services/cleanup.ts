@@ -9,19 +9,16 @@ import {
 import { eraseRecords, patchRecords, writeRecords } from '../db/recordWriter';
 import { hasEverSynced } from '../db/syncState';
 import { refreshChangedTours } from '../db/tourSummaries';
-import type { Files } from '../device/files';
 import type { RecordPatches } from '../domain/changes';
 import { getRetentionCutoff } from '../domain/retention';
 
 /**
  * Erases the logbook of a device that has never synced, and returns null. Otherwise it tombstones
  * every tour, so that the other devices follow, and returns the patches that undo it.
+ * The last export stays in the cache until the next launch: the app that it was shared with may
+ * not have read it yet, and it may now be the only copy.
  */
-export async function deleteAllData(
-  database: Database,
-  files: Files,
-): Promise<RecordPatches | null> {
-  files.deleteOutgoingFiles();
+export async function deleteAllData(database: Database): Promise<RecordPatches | null> {
   const undoPatches = await writeRecords(database, async (transaction) => {
     if (!(await hasEverSynced(transaction))) {
       await eraseLogbook(transaction);

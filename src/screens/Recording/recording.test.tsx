@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTour } from '../../../test/factories';
-import { createFakeFiles } from '../../../test/fakes/files';
 import { createFakeLocation } from '../../../test/fakes/location';
 import { pressControl } from '../../../test/interactions';
 import { createRecordingFixture } from '../../../test/recordingFixture';
@@ -69,7 +68,7 @@ test('the list shows which tour is recording', async () => {
 
 test.each([
   ['the tour', (database, tour) => deleteRecord(database, 'tours', tour.id)],
-  ['all data', (database) => deleteAllData(database, createFakeFiles())],
+  ['all data', (database) => deleteAllData(database)],
 ])('deleting %s stops the location updates at once', async (_, deleteData) => {
   const { database, location, tour } = await createRecordingFixture([]);
   await renderApp({ database, device: { location } });

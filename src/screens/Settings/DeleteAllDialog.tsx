@@ -10,7 +10,6 @@ import { LOGBOOK_TOPIC } from '../../db/topics';
 import { RETENTION_DAYS } from '../../domain/retention';
 import { useDatabase } from '../../hooks/useDatabase';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { useDevice } from '../../hooks/useDevice';
 import { useWriteAction } from '../../hooks/useWriteAction';
 import { deleteAllData } from '../../services/cleanup';
 import { applyPatches } from '../../services/edits';
@@ -31,7 +30,6 @@ interface DeleteAllDialogProps {
 
 export function DeleteAllDialog({ canExport, onClose }: DeleteAllDialogProps) {
   const database = useDatabase();
-  const { files } = useDevice();
   const exportTask = useLogbookExport();
   const [typedWord, setTypedWord] = useState('');
   const syncedQuery = useDatabaseQuery([LOGBOOK_TOPIC, 'hasEverSynced'], hasEverSynced, {
@@ -40,7 +38,7 @@ export function DeleteAllDialog({ canExport, onClose }: DeleteAllDialogProps) {
 
   const deletion = useWriteAction(
     async () => {
-      const undoPatches = await deleteAllData(database, files);
+      const undoPatches = await deleteAllData(database);
       clearFilter();
       if (!undoPatches) return showSnackbar('All data deleted');
       showUndoSnackbar('All data deleted', () => applyPatches(database, undoPatches));

@@ -1,5 +1,4 @@
 import { createTestDatabase } from '../../../test/database';
-import { createFakeFiles } from '../../../test/fakes/files';
 import { buildPhoto, createFakePhotoLibrary } from '../../../test/fakes/photoLibrary';
 import { buildPhotos, POSITION, records, TAKEN_AT } from '../../../test/photoFixture';
 import { listPhotoLookups } from '../../db/photos';
@@ -107,7 +106,7 @@ test('deleteAllData clears the cache', async () => {
   const { database, locate } = await createFixture(buildPhotos(2));
   await locate();
 
-  await deleteAllData(database, createFakeFiles());
+  await deleteAllData(database);
 
   expect(await listPhotoLookups(database, RANGE)).toEqual([]);
 });
