@@ -75,7 +75,8 @@ export function TourList({ allTours, tours, words, sort }: TourListProps) {
       }
       ListEmptyComponent={NoMatchesState}
       initialNumToRender={8}
-      windowSize={7}
+      // While searching, every mounted row loads its matches again on each keystroke.
+      windowSize={words.length > 0 ? 3 : 7}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + TOURS_BAR_CLEARANCE }]}
