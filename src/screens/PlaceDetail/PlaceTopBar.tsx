@@ -30,7 +30,10 @@ export function PlaceTopBar({ name, headingTop, scrollOffset, onEdit }: PlaceTop
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const headingOffset = headingTop - (paddingTop + sizes.touchTarget + spacing.sm);
   const backgroundStyle = useFadeIn(scrollOffset, headingOffset - FADE_DISTANCE);
-  const titleStyle = useFadeIn(scrollOffset, headingOffset + typography.headline.lineHeight);
+  const titleStyle = useFadeIn(
+    scrollOffset,
+    headingOffset + typography.headline.lineHeight - FADE_DISTANCE,
+  );
   return (
     <View style={[styles.bar, { paddingTop }]}>
       <Animated.View aria-hidden style={[styles.background, { paddingTop }, backgroundStyle]}>

@@ -111,7 +111,7 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       <SwitchRow
         icon="notebook-outline"
         title="Include diary and notes"
-        subtitle={`${includesDiary ? 'With' : 'Only'} ${texts.content}`}
+        subtitle={`${includesDiary ? 'Besides' : 'Only'} ${texts.content}`}
         isOn={includesDiary}
         onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
       />
