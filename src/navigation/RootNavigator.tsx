@@ -1,5 +1,4 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList, RouteName } from './routes';
@@ -12,7 +11,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
   cardStyle: { flex: 1 },
   // A covered screen must keep its native views. Android stops a detached map and later restores
   // its old camera; under reduced motion, iOS destroys the map and every scroll position.
-  detachPreviousScreen: Platform.select({ android: false, ios: false }),
+  detachPreviousScreen: false,
   // With the default of 50 points, a pan across a map or a photo often closes the screen.
   gestureResponseDistance: 24,
 };
