@@ -7,12 +7,13 @@ import type { RecordSet } from '../src/domain/records';
 let pendingSqlJs: ReturnType<typeof initSqlJs> | undefined;
 
 /** Returns real SQLite, in memory, behind expo-sqlite's interface. */
-export async function createSqlJsDriver(): Promise<SqliteDriver> {
+export async function createSqlJsDriver(): Promise<SqliteDriver & { closeAsync(): Promise<void> }> {
   pendingSqlJs ??= initSqlJs();
   const sqlite = new (await pendingSqlJs).Database();
   // expo-sqlite is compiled with this setting.
   sqlite.exec('PRAGMA temp_store = MEMORY');
   return {
+    closeAsync: async () => sqlite.close(),
     execAsync: async (sql) => void sqlite.exec(sql),
     runAsync: async (sql, parameters) => void sqlite.run(sql, parameters),
     async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {

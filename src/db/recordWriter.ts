@@ -4,7 +4,7 @@ import { COLLECTIONS, type Collection, type LogRecord, type RecordSet } from '..
 import type { Database, Transaction } from './database';
 import { getRecords } from './recordReader';
 import { updateSearchIndex } from './searchIndex';
-import { getRouteTopic, LOGBOOK_TOPIC, OUTBOX_TOPIC } from './topics';
+import { LOGBOOK_TOPIC, OUTBOX_TOPIC } from './topics';
 import { markToursStale, refreshChangedTours } from './tourSummaries';
 
 const BATCH_SIZE = 2000;
@@ -92,30 +92,6 @@ export async function storeLocalRecords(
     }
   }
   await storeRemoteRecords(transaction, records);
-}
-
-/**
- * Does what `storeLocalRecords` does for records of new tours, whose ids no row has, and so looks
- * nothing up. The caller must store the summary of each tour.
- */
-export async function insertNewRecords(
-  transaction: Transaction,
-  records: Partial<RecordSet>,
-): Promise<void> {
-  for (const collection of COLLECTIONS) {
-    for (const batch of splitIntoBatches<LogRecord>(records[collection] ?? [], BATCH_SIZE)) {
-      await upsertRows(transaction, collection, batch);
-      // With OR IGNORE the statement cannot fail halfway, so SQLite keeps no journal for it.
-      await transaction.run(
-        'INSERT OR IGNORE INTO outbox (collection, record_id) SELECT ?, value FROM json_each(?)',
-        [collection, JSON.stringify(batch.map((record) => record.id))],
-      );
-    }
-  }
-  await updateSearchIndex(transaction, records);
-  records.tours?.forEach((tour) => transaction.markChanged(getRouteTopic(tour.id)));
-  transaction.markChanged(LOGBOOK_TOPIC);
-  transaction.markChanged(OUTBOX_TOPIC);
 }
 
 /**

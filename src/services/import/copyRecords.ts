@@ -59,11 +59,11 @@ function copyRecord(record: LogRecord, newIds: IdMap, now: Instant): LogRecord {
 }
 
 /** Returns independent copies of whole tours, with every id and every reference re-created. */
-export async function copyRecords(
-  records: RecordSet,
+export async function copyRecords<Records extends RecordSet>(
+  records: Records,
   createId: () => string,
   checkpoint: Checkpoint,
-): Promise<RecordSet> {
+): Promise<Records> {
   const newIds = await createIdMap(records, createId, checkpoint);
   const now = new Date().toISOString();
   const copies = createRecordSet();
@@ -71,5 +71,5 @@ export async function copyRecords(
     for (const record of batch) addRecord(copies, collection, copyRecord(record, newIds, now));
     await checkpoint(0);
   }
-  return copies;
+  return copies as Records;
 }

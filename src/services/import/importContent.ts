@@ -71,21 +71,28 @@ export function countTourRecords(tours: readonly TourRecords[]): RecordCounts {
   return counts;
 }
 
-/** Joins small tours, so that a statement handles many records and every parent is in its set. */
-export function* joinTours(tours: readonly TourRecords[]): Generator<RecordSet> {
-  let joined = createRecordSet();
+/** Groups small tours, so that a statement handles at least `minRecordCount` records. */
+export function groupTours(tours: readonly TourRecords[], minRecordCount: number): TourRecords[][] {
+  const groups: TourRecords[][] = [];
+  let recordCount = Infinity;
   for (const records of tours) {
-    joined = {
-      tours: joined.tours.concat(records.tours),
-      places: joined.places.concat(records.places),
-      waypoints: joined.waypoints.concat(records.waypoints),
-      diary: joined.diary.concat(records.diary),
-    };
-    if (sumCounts(countRecords(joined)) < 10 * IMPORT_BATCH_SIZE) continue;
-    yield joined;
-    joined = createRecordSet();
+    if (recordCount >= minRecordCount) {
+      groups.push([]);
+      recordCount = 0;
+    }
+    groups.at(-1)!.push(records);
+    recordCount += sumCounts(countRecords(records));
   }
-  if (joined.tours.length > 0) yield joined;
+  return groups;
+}
+
+export function joinTours(tours: readonly TourRecords[]): RecordSet {
+  return {
+    tours: tours.flatMap((records) => records.tours),
+    places: tours.flatMap((records) => records.places),
+    waypoints: tours.flatMap((records) => records.waypoints),
+    diary: tours.flatMap((records) => records.diary),
+  };
 }
 
 /** Lists the records in batches of one collection each, parents first. */

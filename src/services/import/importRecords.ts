@@ -1,7 +1,7 @@
-import { runBulkTransaction } from '../../db/bulkTransaction';
+import { insertNewRecords, STATEMENT_RECORD_COUNT, writeRecordsInBulk } from '../../db/bulkWriter';
 import type { Database, Transaction } from '../../db/database';
 import { areRecordsNew } from '../../db/recordReader';
-import { insertNewRecords, storeLocalRecords } from '../../db/recordWriter';
+import { storeLocalRecords } from '../../db/recordWriter';
 import { refreshChangedTours, storeTourSummary } from '../../db/tourSummaries';
 import { countRecords, sumCounts } from '../../domain/exportFormat';
 import type { RecordSet } from '../../domain/records';
@@ -12,13 +12,13 @@ import {
   addRecord,
   countTourRecords,
   createRecordSet,
-  groupByTour,
+  groupTours,
   joinTours,
   listBatches,
   type ImportContent,
   type TourRecords,
 } from './importContent';
-import { planMerge } from './merge';
+import { MERGE_RECORD_COUNT, planMerge } from './merge';
 
 async function mergeRecords(
   transaction: Transaction,
@@ -40,21 +40,18 @@ async function mergeRecords(
   await checkpoint(steps.length - sumCounts(countRecords(changes)));
 }
 
-/** `records` holds whole tours with new ids, so their routes need not be read back. */
+/** The ids of `tours` are new, so their routes need not be read back. */
 async function storeNewTours(
   transaction: Transaction,
-  records: RecordSet,
+  tours: readonly TourRecords[],
   checkpoint: Checkpoint,
 ): Promise<void> {
-  for (const { collection, batch } of listBatches(records)) {
-    await insertNewRecords(transaction, { [collection]: batch });
-    await checkpoint(batch.length);
-  }
-  const uncountedCheckpoint = (): Promise<void> => checkpoint(0);
-  const content = await groupByTour(records, uncountedCheckpoint);
-  for (const { tours, places, waypoints } of content.tours) {
-    const legs = buildRoute(places, waypoints);
-    await storeTourSummary(transaction, tours[0].id, legs, uncountedCheckpoint);
+  for (const group of groupTours(tours, STATEMENT_RECORD_COUNT)) {
+    await insertNewRecords(transaction, joinTours(group), checkpoint);
+    for (const records of group) {
+      const legs = buildRoute(records.places, records.waypoints);
+      await storeTourSummary(transaction, records.tours[0].id, legs, () => checkpoint(0));
+    }
   }
 }
 
@@ -64,13 +61,18 @@ export function importAsNew(
   tours: readonly TourRecords[],
   options: TaskOptions & { createId: () => string },
 ): Promise<string[]> {
-  return runBulkTransaction(database, async (transaction) => {
+  return writeRecordsInBulk(database, async (transaction) => {
     const checkpoint = createCheckpoint(sumCounts(countTourRecords(tours)), options);
     const tourIds: string[] = [];
-    for (const records of joinTours(tours)) {
-      const copies = await copyRecords(records, options.createId, checkpoint);
+    // Only the copies of one group are in memory at a time.
+    for (const group of groupTours(tours, STATEMENT_RECORD_COUNT)) {
+      const copies: TourRecords[] = [];
+      for (const records of group) {
+        const copy = await copyRecords(records, options.createId, checkpoint);
+        copies.push(copy);
+        tourIds.push(copy.tours[0].id);
+      }
       await storeNewTours(transaction, copies, checkpoint);
-      tourIds.push(...copies.tours.map((tour) => tour.id));
     }
     return tourIds;
   });
@@ -82,9 +84,9 @@ export function importNewTours(
   tours: readonly TourRecords[],
   options: TaskOptions,
 ): Promise<string[]> {
-  return runBulkTransaction(database, async (transaction) => {
+  return writeRecordsInBulk(database, async (transaction) => {
     const checkpoint = createCheckpoint(sumCounts(countTourRecords(tours)), options);
-    for (const records of joinTours(tours)) await storeNewTours(transaction, records, checkpoint);
+    await storeNewTours(transaction, tours, checkpoint);
     return tours.map((records) => records.tours[0].id);
   });
 }
@@ -95,13 +97,17 @@ export function importByMerge(
   content: ImportContent,
   options: TaskOptions & { restoresDeleted: boolean },
 ): Promise<void> {
-  return runBulkTransaction(database, async (transaction) => {
+  return writeRecordsInBulk(database, async (transaction) => {
     const checkpoint = createCheckpoint(sumCounts(countTourRecords(content.tours)), options);
-    for (const records of joinTours(content.tours)) {
-      const isNew = await areRecordsNew(transaction, records);
-      if (isNew) await storeNewTours(transaction, records, checkpoint);
+    // New tours are stored last, so that the lookups search indexes that they have not yet enlarged.
+    const newTours: TourRecords[] = [];
+    for (const group of groupTours(content.tours, MERGE_RECORD_COUNT)) {
+      const records = joinTours(group);
+      if (await areRecordsNew(transaction, records)) newTours.push(...group);
       else await mergeRecords(transaction, records, options.restoresDeleted, checkpoint);
+      await checkpoint(0);
     }
+    await storeNewTours(transaction, newTours, checkpoint);
     await mergeRecords(transaction, content.tombstones, options.restoresDeleted, checkpoint);
   });
 }

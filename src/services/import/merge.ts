@@ -3,7 +3,16 @@ import { getRecords } from '../../db/recordReader';
 import { getNextUpdatedAt } from '../../domain/changes';
 import type { Collection, LogRecord, RecordSet } from '../../domain/records';
 import type { Checkpoint } from '../progress';
-import { getParentId, joinTours, listBatches, type ImportContent } from './importContent';
+import {
+  getParentId,
+  groupTours,
+  joinTours,
+  listBatches,
+  type ImportContent,
+} from './importContent';
+
+/** Small tours are compared in groups of about this many records. */
+export const MERGE_RECORD_COUNT = 5000;
 
 /**
  * `restored`: the user has deleted the record or its parent, so it returns only on request.
@@ -44,7 +53,7 @@ function decideMerge(incoming: LogRecord, stored: LogRecord | undefined): Decisi
 }
 
 export function* listMergeSets({ tours, tombstones }: ImportContent): Generator<RecordSet> {
-  yield* joinTours(tours);
+  for (const group of groupTours(tours, MERGE_RECORD_COUNT)) yield joinTours(group);
   yield tombstones;
 }
 
