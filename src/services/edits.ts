@@ -1,7 +1,9 @@
 import type { Database } from '../db/database';
+import { getRecords } from '../db/recordReader';
 import { patchRecords, writeRecords } from '../db/recordWriter';
 import type { RecordPatches } from '../domain/changes';
 import type { Collection } from '../domain/records';
+import { splitLegsChangedSince } from './legs';
 
 /** Applies `patches` and returns the patches that undo them, to be passed to this function. */
 export function applyPatches(database: Database, patches: RecordPatches): Promise<RecordPatches> {
@@ -22,5 +24,9 @@ export async function restoreRecord(
   collection: Collection,
   id: string,
 ): Promise<void> {
-  await applyPatches(database, { [collection]: [{ id, deleted: false }] });
+  await writeRecords(database, async (transaction) => {
+    const [place] = collection === 'places' ? await getRecords(transaction, collection, [id]) : [];
+    await patchRecords(transaction, { [collection]: [{ id, deleted: false }] });
+    if (place?.deleted) await splitLegsChangedSince(transaction, place);
+  });
 }

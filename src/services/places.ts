@@ -13,7 +13,7 @@ import {
 import { getInsertChanges, getReorderChanges } from '../domain/route/placeOrder';
 import type { Leg } from '../domain/route/route';
 import { applyPatches } from './edits';
-import { moveWaypointsToLeg } from './waypoints';
+import { moveWaypointsToLeg } from './legs';
 
 /** Where a new place goes: where the recorded line passes it, at the end, or at an index. */
 export type Placement = 'proposed' | 'end' | number;

@@ -6,7 +6,7 @@ import { roundPosition, type LatLon } from '../domain/geo/coordinates';
 import { UNKNOWN_INSTANT, type Waypoint } from '../domain/records';
 import { findCheapestInsertion } from '../domain/route/insertion';
 import { makeIncreasing } from '../domain/route/placeOrder';
-import { assignToLeg, type Leg } from '../domain/route/route';
+import type { Leg } from '../domain/route/route';
 import { applyPatches } from './edits';
 
 export type PathPoint = Pick<Waypoint, 'id' | 'lat' | 'lon' | 'recordedAt'>;
@@ -18,18 +18,6 @@ export function createWaypoint(
   const { lat, lon } = roundPosition(position);
   const state = { hidden: true, updatedAt: new Date().toISOString(), deleted: false };
   return { id, tourId, afterPlaceId, seq, lat, lon, recordedAt, ...state };
-}
-
-/** Stores `waypoints`, in this order, as the leg of `placeId`. */
-export async function moveWaypointsToLeg(
-  transaction: Transaction,
-  waypoints: readonly Waypoint[],
-  placeId: string | null,
-): Promise<void> {
-  const patches = assignToLeg(waypoints, placeId)
-    .filter((waypoint, index) => waypoint !== waypoints[index])
-    .map(({ id, afterPlaceId, seq }) => ({ id, afterPlaceId, seq }));
-  await patchRecords(transaction, { waypoints: patches });
 }
 
 /**

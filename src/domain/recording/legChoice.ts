@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/coordinates';
 import { getDistanceM, getSegmentApproach } from '../geo/distance';
 import type { Place } from '../records';
-import { getLegDistanceToM } from '../route/insertion';
+import { getLegDistanceToM, getLegInsertion } from '../route/insertion';
 import type { Leg } from '../route/route';
 
 /** The path has reached a place once it comes this close. */
@@ -28,12 +28,14 @@ function findNearestLegIndex(legs: readonly Leg[], position: LatLon, minIndex: n
 export function findStartLegIndex(legs: readonly Leg[], position: LatLon): number {
   const lastRecordedIndex = legs.map((leg) => leg.waypoints.length > 0).lastIndexOf(true);
   const index = findNearestLegIndex(legs, position, Math.max(lastRecordedIndex, 0));
-  if (index >= lastRecordedIndex || legs[index]!.waypoints.length === 0) return index;
+  const { waypoints } = legs[index]!;
+  if (index >= lastRecordedIndex || waypoints.length === 0) return index;
 
   // The nearest leg is recorded already. On a return along it, the latest path continues instead.
+  const isBeyondPath = getLegInsertion(legs, index, position).waypointCount === waypoints.length;
   const pathEndM = getDistanceM(legs[lastRecordedIndex]!.waypoints.at(-1)!, position);
   const legEndM = getDistanceM(legs[index + 1]!.place!, position);
-  return pathEndM <= legEndM + NEARBY_RADIUS_M ? lastRecordedIndex : index;
+  return isBeyondPath && pathEndM > legEndM + NEARBY_RADIUS_M ? index : lastRecordedIndex;
 }
 
 /**

@@ -1,86 +1,108 @@
-import type { LatLon } from '../geo/coordinates';
-import { getDistanceM, getLineLengthM } from '../geo/distance';
-import type { Waypoint } from '../records';
-import { getRoutePoints, type Leg } from '../route/route';
-import { findMinIndex, findOrderedSplits, getSplitDistancesM } from './closestSplits';
+import { getDistanceM, getSegmentApproach } from '../geo/distance';
+import type { Place, Waypoint } from '../records';
+import { getRoutePlaces, type Leg } from '../route/route';
 import { ARRIVAL_RADIUS_M, NEARBY_RADIUS_M } from './legChoice';
+import { findShortestSplits, type Gap } from './shortestSplits';
 
-/** A place that was reached keeps that pass, unless another brings the other places much closer. */
-function getReachedPlaceCosts(path: Waypoint[], place: LatLon, entryIndex: number): number[] {
-  let exitIndex = entryIndex;
-  while (path[exitIndex] && getDistanceM(path[exitIndex]!, place) <= ARRIVAL_RADIUS_M)
-    exitIndex += 1;
-  return getSplitDistancesM(path, place).map((distanceM, split) =>
-    split >= entryIndex && split <= exitIndex ? distanceM : distanceM + ARRIVAL_RADIUS_M,
+/** Keeps a place in its gap when another gap is as good. */
+const MOVE_PENALTY_M = 1;
+
+interface PathGap extends Gap {
+  /** The number of the tour's waypoints that precede the gap. */
+  split: number;
+  /** Whether the gap lies in the recording or at one of its ends. */
+  isRecorded: boolean;
+}
+
+function getDistanceToGapM(place: Place, { from, to }: Gap): number {
+  return getSegmentApproach(place, (from ?? to)!, (to ?? from)!).distanceM;
+}
+
+/** A place that the path starts at or has reached keeps that pass, unless another is much shorter. */
+function getPassPenaltiesM(place: Place, gaps: PathGap[], currentIndex: number): number[] {
+  const distanceM = getDistanceToGapM(place, gaps[currentIndex]!);
+  if (distanceM > NEARBY_RADIUS_M) return gaps.map(() => MOVE_PENALTY_M);
+  const radiusM = distanceM + ARRIVAL_RADIUS_M;
+  const exitIndex = gaps.findIndex(
+    ({ to }, index) => index >= currentIndex && (!to || getDistanceM(to, place) > radiusM),
+  );
+  const isInPass = (index: number): boolean =>
+    index >= currentIndex && (exitIndex < 0 || index <= exitIndex);
+  return gaps.map((_, index) => (isInPass(index) ? MOVE_PENALTY_M : radiusM));
+}
+
+function getMovePenaltiesM(leg: Leg, gaps: PathGap[], currentIndex: number): number[] {
+  const place = leg.place!;
+  const firstIndex = gaps.findIndex((gap) => gap.isRecorded);
+  const lastIndex = gaps.map((gap) => gap.isRecorded).lastIndexOf(true);
+  if (currentIndex < lastIndex && leg.waypoints.length > 0) {
+    return getPassPenaltiesM(place, gaps, currentIndex);
+  }
+  const isSkipped = currentIndex > firstIndex && currentIndex < lastIndex;
+  // The further from the path any other place lies, the more likely it is still to come.
+  return gaps.map((gap, index) =>
+    isSkipped || index === lastIndex ? MOVE_PENALTY_M : getDistanceToGapM(place, gap),
   );
 }
 
-/** Distributes `path` among the legs: `starts[i]` of its points come before leg `i`. */
-function distributePath(legs: readonly Leg[], path: Waypoint[], starts: number[]): Leg[] {
-  const pathPoints = new Set(path);
-  return legs.map(({ place, waypoints }, index) => {
-    const firstIndex = waypoints.findIndex((waypoint) => pathPoints.has(waypoint));
-    const others = waypoints.filter((waypoint) => !pathPoints.has(waypoint));
-    const earlierCount = firstIndex < 0 ? others.length : firstIndex;
-    const share = path.slice(starts[index], starts[index + 1]);
-    return {
-      place,
-      waypoints: [...others.slice(0, earlierCount), ...share, ...others.slice(earlierCount)],
-    };
+/** A place stays in its gap or moves into the recording. A start that comes first stays first. */
+function getPenaltiesM(leg: Leg, gaps: PathGap[], split: number): number[] {
+  const currentIndex = gaps.findIndex((gap) => gap.split === split);
+  const isMovable = leg.place!.kind !== 'start' || split > 0;
+  return getMovePenaltiesM(leg, gaps, currentIndex).map((penaltyM, index) => {
+    if (index === currentIndex) return 0;
+    return isMovable && gaps[index]!.isRecorded ? penaltyM : Infinity;
   });
 }
 
 /**
- * Returns the route with a finished recording split at its closest approach to each place that it
- * reached or skipped. `recordedIds` are the waypoints of that recording.
+ * A path that moves before all places saves its distance from the place that it starts beside. Only
+ * a greater saving shows that it leads to the first place, rather than home from the last.
+ */
+function getLeadInPenaltyM(legs: readonly Leg[], firstPoint: Waypoint): number {
+  if (legs.slice(0, 2).some((leg) => leg.waypoints.length > 0)) return 0;
+  const distanceM = Math.min(
+    ...getRoutePlaces(legs).map((place) => getDistanceM(place, firstPoint)),
+  );
+  return distanceM <= NEARBY_RADIUS_M ? 2 * distanceM : 0;
+}
+
+/**
+ * Returns the route with a recording split at the places that it passed. `recordedIds` are the
+ * waypoints of that recording. Places and waypoints both keep their order; within that, each place
+ * goes where the route is shortest, which for a place beside the path is the closest approach.
  */
 export function splitRecordedPath(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] {
-  const shares = legs.map((leg) => leg.waypoints.filter(({ id }) => recordedIds.has(id)));
-  const path = shares.flat();
-  const [firstPoint] = path;
-  if (!firstPoint) return [...legs];
-  const hasShare = shares.map((share) => share.length > 0);
-  const firstLegIndex = hasShare.indexOf(true);
-  const lastLegIndex = hasShare.lastIndexOf(true);
-  let pointCount = 0;
-  let starts = shares.map((share) => (pointCount += share.length) - share.length);
+  const path = legs.flatMap((leg) => leg.waypoints);
+  const isRecordedByIndex = path.map((waypoint) => recordedIds.has(waypoint.id));
+  const firstSplit = isRecordedByIndex.indexOf(true);
+  const lastSplit = isRecordedByIndex.lastIndexOf(true) + 1;
+  if (firstSplit < 0) return [...legs];
 
-  const getLengthM = (candidate: number[]): number =>
-    getLineLengthM(getRoutePoints(distributePath(legs, path, candidate)));
+  let waypointCount = 0;
+  const currentSplits = legs.slice(0, -1).map((leg) => (waypointCount += leg.waypoints.length));
+  const recordedSplits = Array.from(
+    { length: lastSplit - firstSplit + 1 },
+    (_, offset) => firstSplit + offset,
+  );
+  const gaps = [...new Set([...currentSplits, ...recordedSplits])]
+    .sort((left, right) => left - right)
+    .map((split) => ({
+      split,
+      from: path[split - 1],
+      to: path[split],
+      isRecorded: split >= firstSplit && split <= lastSplit,
+    }));
 
-  /** Moves the place of a leg to its closest approach between its neighbours, if that is shorter. */
-  function splitIfShorter(legIndex: number): boolean {
-    const distancesM = getSplitDistancesM(path, legs[legIndex]!.place!);
-    const split = findMinIndex(
-      distancesM,
-      starts[legIndex - 1]!,
-      starts[legIndex + 1] ?? path.length,
-    );
-    const candidate = starts.map((start, index) => (index === legIndex ? split : start));
-    const isShorter = getLengthM(candidate) < getLengthM(starts);
-    if (isShorter) starts = candidate;
-    return isShorter;
-  }
-
-  const costsByPlace = legs.slice(firstLegIndex + 1, lastLegIndex + 1).map(({ place }, offset) => {
-    const index = firstLegIndex + 1 + offset;
-    return hasShare[index]
-      ? getReachedPlaceCosts(path, place!, starts[index]!)
-      : getSplitDistancesM(path, place!);
-  });
-  starts.splice(firstLegIndex + 1, costsByPlace.length, ...findOrderedSplits(costsByPlace));
-
-  // Beyond the last leg, a place that was passed is told from one still ahead by the length.
-  for (let index = lastLegIndex + 1; legs[index]?.waypoints.length === 0; index += 1) {
-    if (!splitIfShorter(index)) break;
-  }
-
-  // A recording that began far from the places before it may have been on the way to them.
-  for (let index = firstLegIndex; index > 0; index -= 1) {
-    const { place, waypoints } = legs[index]!;
-    const isOrigin = place!.kind === 'start' || getDistanceM(place!, firstPoint) <= NEARBY_RADIUS_M;
-    const hasEarlierPath = waypoints.length > 0 && waypoints[0] !== firstPoint;
-    if (isOrigin || hasEarlierPath || !splitIfShorter(index)) break;
-  }
-  return distributePath(legs, path, starts);
+  const places = legs.slice(1).map((leg, index) => ({
+    position: leg.place!,
+    penaltiesM: getPenaltiesM(leg, gaps, currentSplits[index]!),
+  }));
+  // A cost on every gap but the first is the same as a bonus on the first.
+  if (places[0]) places[0].penaltiesM[0]! -= getLeadInPenaltyM(legs, path[0]!);
+  const starts = [0, ...findShortestSplits(gaps, places).map((index) => gaps[index]!.split)];
+  return legs.map(({ place }, index) => ({
+    place,
+    waypoints: path.slice(starts[index], starts[index + 1]),
+  }));
 }

@@ -51,6 +51,72 @@ test('buildRoute puts the leg of a missing place after a lone place on a tie', (
   expect(getLongitudes(legs)).toEqual([0, 1, 2, 1]);
 });
 
+describe('buildRoute with a recording whose places are missing', () => {
+  /** Each point is [longitude in hundredths of a degree, hour]. */
+  const buildTimedLeg = (placeId, ...points) =>
+    buildLeg(
+      'tour',
+      placeId,
+      points.map(([lon, hour]) => ({
+        lat: 0,
+        lon: lon / 100,
+        recordedAt: `2024-08-03T${hour}:00:00.000Z`,
+      })),
+    );
+  const getHundredths = (legs) => getLongitudes(legs).map((lon) => Math.round(lon * 100));
+
+  test('keeps the way back after the way out', () => {
+    const places = buildPlaces('tour', onEquator(0));
+    const waypoints = [
+      ...buildTimedLeg(places[0].id, [2, 10], [9, 11]),
+      ...buildTimedLeg('missing', [7, 12], [1, 13]),
+    ];
+
+    expect(getHundredths(buildRoute(places, waypoints))).toEqual([0, 2, 9, 7, 1]);
+  });
+
+  test('keeps the way out before the way back', () => {
+    const places = buildPlaces('tour', onEquator(0.09));
+    const waypoints = [
+      ...buildTimedLeg('missing', [1, 10], [7, 11]),
+      ...buildTimedLeg(places[0].id, [8, 12], [1, 13]),
+    ];
+
+    expect(getHundredths(buildRoute(places, waypoints))).toEqual([1, 7, 9, 8, 1]);
+  });
+
+  test('keeps the order of a loop that has lost every place', () => {
+    const waypoints = [
+      ...buildTimedLeg('missing-3', [0, 10], [4, 11]),
+      ...buildTimedLeg('missing-1', [6, 12], [9, 13]),
+      ...buildTimedLeg('missing-2', [6, 14], [0, 15]),
+    ];
+
+    expect(getHundredths(buildRoute([], waypoints))).toEqual([0, 4, 6, 9, 6, 0]);
+  });
+
+  test('places a later path by distance when it does not continue the earlier one', () => {
+    const places = buildPlaces('tour', onEquator(0, 0.5));
+    const waypoints = [
+      ...buildTimedLeg(places[1].id, [60, 10], [70, 11]),
+      ...buildTimedLeg('missing', [10, 12], [20, 13]),
+    ];
+
+    expect(getHundredths(buildRoute(places, waypoints))).toEqual([0, 10, 20, 50, 60, 70]);
+  });
+
+  test('places a path drawn by hand by distance, whatever time it repeats', () => {
+    const places = buildPlaces('tour', onEquator(0, 0.3, 0.6));
+    const waypoints = [
+      ...buildTimedLeg(places[0].id, [10, 10], [20, 11]),
+      ...buildTimedLeg(places[1].id, [40, 12], [50, 13]),
+      ...buildTimedLeg('missing', [70, 11], [80, 11]),
+    ];
+
+    expect(getHundredths(buildRoute(places, waypoints)).slice(-3)).toEqual([60, 70, 80]);
+  });
+});
+
 test('resolveWaypoints names the leg that an orphaned waypoint is drawn in', () => {
   const places = buildPlaces('tour', onEquator(0, 10));
   const waypoints = [

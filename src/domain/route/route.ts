@@ -1,14 +1,12 @@
 import { getGapM, getLineLengthM } from '../geo/distance';
 import type { Place, Waypoint } from '../records';
+import { findPrecedingStretchIndex, type Stretch } from './orphans';
 
 /** A place and the waypoints that follow it. Only the first leg of a route has no place. */
 export interface Leg {
   place: Place | null;
   waypoints: Waypoint[];
 }
-
-/** A leg while the route is built; one that is orphaned has waypoints and no place. */
-type Stretch = Leg;
 
 function compareStrings(left: string, right: string): number {
   return left < right ? -1 : left > right ? 1 : 0;
@@ -22,6 +20,10 @@ function compareWaypoints(left: Waypoint, right: Waypoint): number {
   return left.seq - right.seq || compareStrings(left.id, right.id);
 }
 
+function compareRecordingTimes(left: Waypoint, right: Waypoint): number {
+  return compareStrings(left.recordedAt, right.recordedAt) || compareStrings(left.id, right.id);
+}
+
 function groupWaypointsByPlaceId(waypoints: readonly Waypoint[]): Map<string | null, Waypoint[]> {
   const groups = new Map<string | null, Waypoint[]>();
   for (const waypoint of waypoints) {
@@ -31,17 +33,6 @@ function groupWaypointsByPlaceId(waypoints: readonly Waypoint[]): Map<string | n
   }
   groups.forEach((group) => group.sort(compareWaypoints));
   return groups;
-}
-
-/** Returns the index of the stretch after which `orphans` add the least distance. */
-function findCheapestStretchIndex(stretches: Stretch[], orphans: Waypoint[]): number {
-  const addedDistancesM = stretches.map((stretch, index) => {
-    const end = stretch.waypoints.at(-1) ?? stretch.place;
-    const nextStart = stretches[index + 1]?.place ?? stretches[index + 1]?.waypoints[0];
-    return getGapM(end, orphans[0]) + getGapM(orphans.at(-1), nextStart) - getGapM(end, nextStart);
-  });
-  // On a tie the later stretch wins, so that a path follows a lone place instead of leading to it.
-  return addedDistancesM.lastIndexOf(Math.min(...addedDistancesM));
 }
 
 /**
@@ -56,10 +47,11 @@ export function buildRoute(places: readonly Place[], waypoints: readonly Waypoin
   }));
 
   const placeIds = new Set(places.map((place) => place.id));
-  const missingPlaceIds = [...groups.keys()].filter((id) => id !== null && !placeIds.has(id));
-  for (const placeId of missingPlaceIds.sort()) {
-    const orphans = groups.get(placeId) ?? [];
-    const index = findCheapestStretchIndex(stretches, orphans);
+  const orphanGroups = [...groups]
+    .flatMap(([placeId, group]) => (placeId === null || placeIds.has(placeId) ? [] : [group]))
+    .sort((left, right) => compareRecordingTimes(left[0]!, right[0]!));
+  for (const orphans of orphanGroups) {
+    const index = findPrecedingStretchIndex(stretches, orphans);
     stretches.splice(index + 1, 0, { place: null, waypoints: orphans });
   }
 

@@ -1,9 +1,11 @@
 import { buildPlaceFields } from '../../../test/factories';
 import { buildFixes, createRecordingFixture } from '../../../test/recordingFixture';
 import { buildNamedPosition, toPosition } from '../../../test/routeFixture';
+import { getTourSummary } from '../../db/tourSummaries';
 import { FINE_DETAIL } from '../../domain/recording/recording';
 import { deleteRecord, restoreRecord } from '../edits';
 import { addPlace } from '../places';
+import { addWaypoint } from '../waypoints';
 import { recordFixes, startRecording, stopRecording } from './recorder';
 
 const A = buildNamedPosition('A', 0);
@@ -230,6 +232,114 @@ test('a place deleted before a recording is restored where it was', async () => 
   await restoreRecord(database, 'places', places[1].id);
 
   expect(await describeRoute()).toEqual(['A', 1, 'B', 2, 3, 4, 5, 'C', 6]);
+});
+
+test('a tour planned to end at the hotel where the recording starts lies along the path', async () => {
+  const places = [
+    buildNamedPosition('Lake', 2.5, 1),
+    buildNamedPosition('Summit', 3.9, -0.1),
+    buildNamedPosition('Hotel', 0),
+  ];
+  const steps = [0.1, [2, 1], [3, 1], 4, [3, -1], [1, -1], 0.2];
+
+  const route = await describeRecordedRoute(places, steps);
+
+  expect(route).toEqual([0.1, 2, 'Lake', 3, 4, 'Summit', 3, 1, 0.2, 'Hotel']);
+});
+
+test('a place planned for the way back stays ahead, although the way out passes it', async () => {
+  const places = [A, buildNamedPosition('Hut', 9), buildNamedPosition('Inn', 2.5)];
+
+  const route = await describeRecordedRoute(places, [1, 2, 3, 4]);
+
+  expect(route).toEqual(['A', 1, 2, 3, 4, 'Hut', 'Inn']);
+});
+
+test('a recording of only the way home follows the places', async () => {
+  const places = [A, buildNamedPosition('Lake', 3, 4), buildNamedPosition('Hotel', 5)];
+
+  const route = await describeRecordedRoute(places, [4.4, 3, 2, 0.1]);
+
+  expect(route).toEqual(['A', 'Lake', 'Hotel', 4.4, 3, 2, 0.1]);
+});
+
+test('places that the path never nears stay ahead, although the route is longer so', async () => {
+  const places = [A, buildNamedPosition('Far', 9), buildNamedPosition('End', 0)];
+
+  const route = await describeRecordedRoute(places, [-0.1, -2, -4]);
+
+  expect(route).toEqual(['A', -0.1, -2, -4, 'Far', 'End']);
+});
+
+test('a place that an earlier day skipped moves to the day that visits it', async () => {
+  const items = [A, 1, buildNamedPosition('Castle', 6.5), 2, 3];
+
+  expect(await describeRecordedRoute(items, [4, 5, 6, 7])).toEqual([
+    ...['A', 1, 2, 3],
+    ...[4, 5, 6, 'Castle', 7],
+  ]);
+});
+
+test('a return that starts on the road of an earlier day follows all earlier days', async () => {
+  const items = [A, 2, 4, 6, buildNamedPosition('B', 7), 20, 30];
+
+  const route = await describeRecordedRoute(items, [3, 2, 1]);
+
+  expect(route).toEqual(['A', 2, 4, 6, 'B', 20, 30, 3, 2, 1]);
+});
+
+test('a waypoint added by hand while recording keeps its position on Stop', async () => {
+  const { context, database, tour, describeRoute } = await createRecordingFixture([A]);
+  await recordFixes(context, buildFixes([1, 2, 3, 4]));
+  await addWaypoint(database, { id: 'bend', tourId: tour.id }, toPosition(1.5, 0.2));
+
+  await stopRecording(context);
+
+  expect(await describeRoute()).toEqual(['A', 1, 1.5, 2, 3, 4]);
+});
+
+describe('a place that is deleted while the recording passes it', () => {
+  async function recordPastDeletedPlace() {
+    const fixture = await createRecordingFixture([A, buildNamedPosition('B', 2.5)]);
+    jest.useFakeTimers({ now: Date.now() });
+    await deleteRecord(fixture.database, 'places', fixture.places[1].id);
+    jest.advanceTimersByTime(1000);
+    await recordFixes(fixture.context, buildFixes([1, 2, 3, 4]));
+    return fixture;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test('splits the path when it is restored after Stop', async () => {
+    const { context, database, places, describeRoute } = await recordPastDeletedPlace();
+    await stopRecording(context);
+
+    await restoreRecord(database, 'places', places[1].id);
+
+    expect(await describeRoute()).toEqual(['A', 1, 2, 'B', 3, 4]);
+  });
+
+  test('starts the current leg when it is restored before Stop', async () => {
+    const { context, database, places, describeRoute } = await recordPastDeletedPlace();
+
+    await restoreRecord(database, 'places', places[1].id);
+    await recordFixes(context, buildFixes([5], 5));
+
+    expect(await describeRoute()).toEqual(['A', 1, 2, 'B', 3, 4, 5]);
+  });
+});
+
+test('the live distance stays right after the turning point is deleted', async () => {
+  const { context, database, tour, places } = await createRecordingFixture([
+    A,
+    buildNamedPosition('Summit', 3.1),
+  ]);
+  await recordFixes(context, buildFixes([1, 2, 3, 2]));
+  await deleteRecord(database, 'places', places[1].id);
+
+  await recordFixes(context, buildFixes([1, 0], 5));
+
+  expect((await getTourSummary(database, tour.id)).distanceM).toBeCloseTo(6000, -1);
 });
 
 test('a recording that starts between the way out and the way back takes the way out', async () => {
