@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -21,19 +21,40 @@ function createQueryClient(): QueryClient {
   });
 }
 
-/** Provides the database, and reloads each query whose key starts with a topic that has changed. */
+/**
+ * Reloads each query whose key starts with a topic that has changed, until the returned function is
+ * called. A running load may predate the change, so it is repeated when it ends. It is not
+ * cancelled: under the frequent commits of a sync, a slow load would never complete.
+ */
+function subscribeToChanges(database: Database, queryClient: QueryClient): () => void {
+  const queryCache = queryClient.getQueryCache();
+  const outdatedQueries = new WeakSet<Query>();
+
+  function reloadIfDue(query: Query): void {
+    if (query.state.fetchStatus !== 'idle' || !outdatedQueries.delete(query)) return;
+    void queryClient.invalidateQueries({ predicate: (candidate) => candidate === query });
+  }
+
+  const unsubscribeCache = queryCache.subscribe(({ query }) => reloadIfDue(query));
+  const unsubscribeDatabase = database.subscribe((topics) => {
+    for (const query of queryCache.getAll()) {
+      if (!topics.has(String(query.queryKey[0]))) continue;
+      outdatedQueries.add(query);
+      reloadIfDue(query);
+    }
+  });
+  return () => {
+    unsubscribeCache();
+    unsubscribeDatabase();
+  };
+}
+
+/** Provides the database, and keeps the queries of it up to date. */
 export function DatabaseProvider({ database, children }: DatabaseProviderProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
-    const unsubscribe = database.subscribe((topics) => {
-      const filters = {
-        predicate: ({ queryKey }: { queryKey: readonly unknown[] }) =>
-          topics.has(String(queryKey[0])),
-      };
-      // Invalidation alone would let a first load that began before the commit count as fresh.
-      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-    });
+    const unsubscribe = subscribeToChanges(database, queryClient);
     return () => {
       unsubscribe();
       queryClient.clear();
