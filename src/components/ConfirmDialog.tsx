@@ -14,6 +14,7 @@ interface ConfirmDialogProps extends ConfirmationOptions {
   onConfirm: () => void;
   onCancel: () => void;
   isConfirmDisabled?: boolean;
+  /** The confirmed action is running. Closing would not stop it, so the dialog stays open. */
   isLoading?: boolean;
   /** Shown between the message and the buttons. */
   children?: ReactNode;
@@ -28,7 +29,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View role="alertdialog" aria-modal aria-label={title} style={styles.fill}>
-          <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+          <Dialog visible dismissable={!props.isLoading} onDismiss={onCancel} style={styles.dialog}>
             <ScrollView
               keyboardShouldPersistTaps="handled"
               style={styles.scroll}
@@ -47,7 +48,12 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
                   isLoading={props.isLoading}
                   onPress={onConfirm}
                 />
-                <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+                <Button
+                  label={cancelLabel}
+                  variant="secondary"
+                  isDisabled={props.isLoading}
+                  onPress={onCancel}
+                />
               </View>
             </ScrollView>
           </Dialog>

@@ -49,6 +49,16 @@ test('typing DELETE allows Delete all', async () => {
   expect(await listTourSummaries(database)).toEqual([]);
 });
 
+test('Delete all offers no Cancel once it has begun', async () => {
+  const { database, field } = await openDeleteDialog();
+  jest.spyOn(database, 'runTransaction').mockReturnValueOnce(new Promise(() => undefined));
+
+  fireEvent.changeText(field, 'DELETE');
+  await pressControl('Delete everything');
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+});
+
 test('the dialog offers an export first', async () => {
   const { device } = await openDeleteDialog();
 
