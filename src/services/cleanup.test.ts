@@ -3,6 +3,7 @@ import { subDays } from 'date-fns';
 import { createTestDatabase } from '../../test/database';
 import { dumpTables, exportRecords, mergeRecords } from '../../test/transfer';
 import { buildTourFixture } from '../../test/transferFixtures';
+import { runBulkTransaction } from '../db/bulkTransaction';
 import { listDeletedItems } from '../db/deletedRecords';
 import { updateSyncState } from '../db/syncState';
 import type { RecordSet } from '../domain/records';
@@ -41,6 +42,20 @@ describe('deleteAllData', () => {
     await deleteAllData(database);
 
     expect(await database.getAll('PRAGMA freelist_count')).toEqual([{ freelist_count: 0 }]);
+  });
+
+  test('erases with the page cache of a bulk transaction', async () => {
+    const database = await createTestDatabase(records);
+    await database.run('CREATE TEMP TABLE observed (cache_size)');
+    await database.run(`CREATE TEMP TRIGGER observe AFTER DELETE ON tours BEGIN
+      INSERT INTO observed SELECT cache_size FROM pragma_cache_size;
+    END`);
+
+    await deleteAllData(database);
+
+    expect(await database.getAll('SELECT cache_size FROM observed')).toEqual(
+      await runBulkTransaction(database, (transaction) => transaction.getAll('PRAGMA cache_size')),
+    );
   });
 
   test('leaves no trace of a deleted account', async () => {

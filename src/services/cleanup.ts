@@ -1,3 +1,4 @@
+import { runBulkTransaction } from '../db/bulkTransaction';
 import type { Database } from '../db/database';
 import {
   compactDatabase,
@@ -6,7 +7,7 @@ import {
   listExpiredIds,
   listLiveTourIds,
 } from '../db/erasure';
-import { eraseRecords, patchRecords, writeRecords } from '../db/recordWriter';
+import { eraseRecords, patchRecords } from '../db/recordWriter';
 import { hasEverSynced } from '../db/syncState';
 import { refreshChangedTours } from '../db/tourSummaries';
 import type { RecordPatches } from '../domain/changes';
@@ -19,7 +20,7 @@ import { getRetentionCutoff } from '../domain/retention';
  * not have read it yet, and it may now be the only copy.
  */
 export async function deleteAllData(database: Database): Promise<RecordPatches | null> {
-  const undoPatches = await writeRecords(database, async (transaction) => {
+  const undoPatches = await runBulkTransaction(database, async (transaction) => {
     if (!(await hasEverSynced(transaction))) {
       await eraseLogbook(transaction);
       return null;

@@ -1,3 +1,4 @@
+import { runBulkTransaction } from '../../db/bulkTransaction';
 import type { Database, Transaction } from '../../db/database';
 import { compactDatabase, eraseLogbook } from '../../db/erasure';
 import { beginFullPull, unmarkAllRecords } from '../../db/fullPull';
@@ -67,7 +68,7 @@ export function attachAccount(
   choice: LocalDataChoice,
 ): Promise<void> {
   return runWithSyncLock(database, async () => {
-    await database.runTransaction(async (transaction) => {
+    await runBulkTransaction(database, async (transaction) => {
       const state = await getSyncState(transaction);
       if (belongsToOtherAccount(state, account.userId)) await resetSyncState(transaction, choice);
       await beginFullPull(transaction);
