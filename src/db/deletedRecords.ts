@@ -10,7 +10,7 @@ export type DeletedItem = { tour: Pick<Tour, 'name' | 'color'> } & (
 
 function selectItems(collection: DeletedItem['collection'], joins: string): string {
   return `
-    SELECT record.updated_at, record.id, json_object(
+    SELECT record.updated_at, tour.data ->> 'startDate', record.id, json_object(
       'collection', '${collection}',
       'record', json(record.data),
       'tour', json_object('name', tour.data ->> 'name', 'color', tour.data ->> 'color')
@@ -26,14 +26,15 @@ const DIARY_JOINS = `
   JOIN live_tours AS tour ON tour.id = coalesce(record.tour_id, place.tour_id)`;
 
 /**
- * Lists the records deleted since `cutoff`, the latest first. One whose parent is deleted too is
- * listed once that parent is restored, since restoring it alone would bring nothing back.
+ * Lists the records deleted since `cutoff`, the latest first, and those deleted together by their
+ * tour's date. One whose parent is deleted too is listed once that parent is restored, since
+ * restoring it alone would bring nothing back.
  */
 export function listDeletedItems(connection: Connection, cutoff: Instant): Promise<DeletedItem[]> {
   const query = `
     ${selectItems('tours', TOUR_JOINS)}
     UNION ALL ${selectItems('places', PLACE_JOINS)}
     UNION ALL ${selectItems('diary', DIARY_JOINS)}
-    ORDER BY 1 DESC, 2`;
+    ORDER BY 1 DESC, 2 DESC, 3`;
   return selectJson(connection, query, [cutoff]);
 }

@@ -102,6 +102,7 @@ export async function patchRecords(
   transaction: Transaction,
   patches: RecordPatches,
 ): Promise<RecordPatches> {
+  const nowMs = Date.now();
   const undoPatches: RecordPatches = {};
   for (const collection of COLLECTIONS) {
     const collectionPatches: { id: string }[] = patches[collection] ?? [];
@@ -120,7 +121,7 @@ export async function patchRecords(
       if (Object.keys(previousFields).length === 0) continue;
       patchedRecords.push({
         ...patched,
-        updatedAt: getNextUpdatedAt(Date.now(), stored.updatedAt),
+        updatedAt: getNextUpdatedAt(nowMs, stored.updatedAt),
       });
       collectionUndoPatches.push({ ...previousFields, id: patch.id });
     }

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 
 import { createTestDatabase } from '../../test/database';
+import { buildTour } from '../../test/factories';
 import { dumpTables, exportRecords, mergeRecords } from '../../test/transfer';
 import { buildTourFixture } from '../../test/transferFixtures';
 import { runBulkTransaction } from '../db/bulkTransaction';
@@ -18,11 +19,13 @@ function buildTombstone<Item>(record: Item, ageDays: number) {
   return { ...record, deleted: true, updatedAt: subDays(new Date(), ageDays).toISOString() };
 }
 
-async function createSyncedDatabase(logbook: RecordSet) {
+async function createSyncedDatabase(logbook: Partial<RecordSet>) {
   const database = await createTestDatabase(logbook);
   await updateSyncState(database, { userId: 'user-1' });
   return database;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('deleteAllData', () => {
   test('leaves a device that has never synced as it was installed', async () => {
@@ -154,6 +157,20 @@ describe('listDeletedItems', () => {
     const items = await listDeletedItems(database, getRetentionCutoff(Date.now()));
     return items.map((item) => item.record.id);
   }
+
+  test('lists the tours of a Delete all by date, the latest first', async () => {
+    const tours = ['2021', '2024', '2022', '2023'].map((year, index) =>
+      buildTour({ id: `tour-${index}`, startDate: `${year}-05-01`, endDate: null }),
+    );
+    const database = await createSyncedDatabase({ tours });
+    let nowMs = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => nowMs++);
+    await deleteAllData(database);
+
+    const items = await listDeletedItems(database, getRetentionCutoff(nowMs));
+
+    expect(items.map(({ record }) => record.id)).toEqual(['tour-1', 'tour-3', 'tour-2', 'tour-0']);
+  });
 
   test('lists the latest deletion first', async () => {
     const diary = [buildTombstone(tourEntry, 9), buildTombstone(placeEntry, 1)];

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState, ErrorState } from '../../components/EmptyState';
@@ -11,6 +11,7 @@ import { LOGBOOK_TOPIC } from '../../db/topics';
 import { getRetentionCutoff, RETENTION_DAYS } from '../../domain/retention';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { DeletedItemRow } from './DeletedItemRow';
+import { RestoreAllButton } from './RestoreAllButton';
 
 const TITLE = 'Recently deleted';
 
@@ -46,9 +47,12 @@ export function RecentlyDeletedScreen() {
         renderItem={({ item }) => <DeletedItemRow item={item} nowMs={query.dataUpdatedAt} />}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
         ListHeaderComponent={
-          <Text color={colors.textSecondary} style={styles.introduction}>
-            {`Kept for ${RETENTION_DAYS} days, then erased. A tour comes back with its places, path and diary.`}
-          </Text>
+          <View style={styles.header}>
+            <Text color={colors.textSecondary} style={styles.introduction}>
+              {`Kept for ${RETENTION_DAYS} days, then erased. A tour comes back with its places, path and diary.`}
+            </Text>
+            {query.data.length > 1 && <RestoreAllButton items={query.data} />}
+          </View>
         }
       />
     </Screen>
@@ -57,5 +61,6 @@ export function RecentlyDeletedScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  introduction: { marginBottom: spacing.sm, paddingHorizontal: 2 },
+  header: { gap: spacing.md, marginBottom: spacing.sm },
+  introduction: { paddingHorizontal: 2 },
 });

@@ -16,6 +16,8 @@ async function createStaleDatabase() {
   return database;
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('derives every stale tour across several transactions', async () => {
   const database = await createStaleDatabase();
   await refreshStaleToursGradually(database);
