@@ -3,12 +3,16 @@ import { countOutboxRecords } from '../../src/db/outboxFailures';
 import { selectJson } from '../../src/db/recordReader';
 import type { RecordPatches } from '../../src/domain/changes';
 import { COLLECTIONS, type RecordSet } from '../../src/domain/records';
+import type { ApiSchemas } from '../../src/services/api/types';
 import { applyPatches } from '../../src/services/edits';
 import { attachAccount, type LocalDataChoice } from '../../src/services/sync/account';
 import { runSyncCycle } from '../../src/services/sync/cycle';
+import type { SyncApi } from '../../src/services/sync/syncApi';
 import type { SyncContext } from '../../src/services/sync/syncContext';
 import { createSqlJsDriver, seedRecords } from '../database';
-import { createFakeSyncServer, TEST_EMAIL, type FakeSyncServer } from '../fakes/syncServer';
+import { createFakeSyncServer, TEST_EMAIL } from '../fakes/syncServer';
+
+type Session = ApiSchemas['VerifyResponse'];
 
 export class KillError extends Error {}
 
@@ -21,8 +25,14 @@ export async function readAllRecords(database: Database): Promise<RecordSet> {
   return Object.fromEntries(entries);
 }
 
-/** A signed-in phone: real SQLite and the real sync engine, against the fake `server`. */
-export async function createDevice(server: FakeSyncServer, records: Partial<RecordSet> = {}) {
+/** The fake server, or the real one. */
+interface TestServer {
+  api: SyncApi;
+  createSession(email: string): Session | Promise<Session>;
+}
+
+/** A signed-in phone: real SQLite and the real sync engine, against `server`. */
+export async function createDevice(server: TestServer, records: Partial<RecordSet> = {}) {
   let shouldKill: ((sql: string) => boolean) | null = null;
   let isKilled = false;
   let token = '';
@@ -44,7 +54,7 @@ export async function createDevice(server: FakeSyncServer, records: Partial<Reco
   const device = {
     database,
     async signIn(email = TEST_EMAIL, choice: LocalDataChoice = 'add') {
-      const session = server.createSession(email);
+      const session = await server.createSession(email);
       await attachAccount(database, { userId: session.userId, email }, choice);
       token = session.token;
     },

@@ -44,10 +44,10 @@ export function resolvePulledRecord(
   ancestry: Ancestry | null,
   local: LogRecord,
   remote: LogRecord,
-  nowMs: number,
+  { nowMs, hasMissedPurge }: { nowMs: number; hasMissedPurge: boolean },
 ): Resolution {
-  // An unqueued tombstone always yields: another device may have uploaded a purged record again.
-  if (!ancestry && local.deleted) return { record: remote, losingText: null };
+  // Another device may have uploaded the record again, unchanged, after its tombstone was purged.
+  if (hasMissedPurge && !ancestry && local.deleted) return { record: remote, losingText: null };
 
   // The server has lost a version that it once held, so the synced version is not an ancestor.
   const syncedVersion = ancestry ? ancestry.base : local;

@@ -10,6 +10,13 @@ import { buildConflictingCopies } from '../../domain/sync/conflictingCopies';
 import { hasSameFields } from '../../domain/sync/merge';
 import { resolvePulledRecord } from '../../domain/sync/resolve';
 
+interface MergeContext {
+  /** The device's last push if it got a 409, which an earlier attempt may not have. */
+  refusedPush: RecordSet | null;
+  /** True if the server has purged tombstones since the device last held every change. */
+  hasMissedPurge: boolean;
+}
+
 function indexById(records: readonly LogRecord[]): Map<string, LogRecord> {
   return new Map(records.map((record) => [record.id, record]));
 }
@@ -38,12 +45,12 @@ async function mergeCollection(
   transaction: Transaction,
   collection: Collection,
   remoteRecords: readonly LogRecord[],
-  sentRecords: readonly LogRecord[],
+  { refusedPush, hasMissedPurge }: MergeContext,
 ): Promise<DiaryEntry[]> {
   const remoteIds = remoteRecords.map((record) => record.id);
   const storedById = indexById(await getRecords(transaction, collection, remoteIds));
   const ancestries = await getAncestries(transaction, collection, [...storedById.keys()]);
-  const sentById = indexById(sentRecords);
+  const sentById = indexById(refusedPush?.[collection] ?? []);
   const nowMs = Date.now();
   const changedRecords: LogRecord[] = [];
   const settledRecords: LogRecord[] = [];
@@ -60,7 +67,10 @@ async function mergeCollection(
     const ancestry = isSameVersion(sentById.get(remote.id), remote)
       ? { base: remote, origin: null }
       : (ancestries.get(remote.id) ?? null);
-    const { record, losingText } = resolvePulledRecord(ancestry, local, remote, nowMs);
+    const { record, losingText } = resolvePulledRecord(ancestry, local, remote, {
+      nowMs,
+      hasMissedPurge,
+    });
 
     if (!isSameVersion(local, record)) changedRecords.push(record);
     if (record !== remote) newBases.push(remote);
@@ -77,21 +87,17 @@ async function mergeCollection(
   return copies;
 }
 
-/**
- * Merges a pulled page into the local records, and returns the number of conflicting copies.
- * `refusedPush` is the device's last push if it got a 409, which an earlier attempt may not have.
- */
+/** Merges a pulled page into the local records, and returns the number of conflicting copies. */
 export async function mergePage(
   transaction: Transaction,
   page: RecordSet,
-  refusedPush: RecordSet | null,
+  context: MergeContext,
 ): Promise<number> {
   await recordRemoteDeletions(transaction, page);
   let copyCount = 0;
   for (const collection of COLLECTIONS) {
     if (page[collection].length === 0) continue;
-    const sentRecords = refusedPush?.[collection] ?? [];
-    const copies = await mergeCollection(transaction, collection, page[collection], sentRecords);
+    const copies = await mergeCollection(transaction, collection, page[collection], context);
     if (copies.length > 0) await storeLocalRecords(transaction, { diary: copies });
     copyCount += copies.length;
   }

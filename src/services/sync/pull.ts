@@ -26,6 +26,10 @@ function isFullPullRequired({ cursor, purgedThrough }: SyncState, page: PullPage
   return page.purgedThrough !== purgedThrough || page.nextSince < cursor;
 }
 
+function hasMissedPurge({ completedCursor }: SyncState, { purgedThrough }: PullPage): boolean {
+  return purgedThrough !== null && (completedCursor === null || completedCursor < purgedThrough);
+}
+
 /** If true, the purge cannot explain a missing record that is live here: the server has lost it. */
 function hasSeenPurgedTombstones({ completedCursor }: SyncState, page: PullPage): boolean {
   if (page.purgedThrough === null) return true;
@@ -39,7 +43,10 @@ async function storePage(
   state: SyncState,
   page: PullPage,
 ): Promise<number> {
-  const copyCount = await mergePage(transaction, page, await getPendingPush(transaction));
+  const copyCount = await mergePage(transaction, page, {
+    refusedPush: await getPendingPush(transaction),
+    hasMissedPurge: hasMissedPurge(state, page),
+  });
   if (await hasMarkedRecords(transaction)) await unmarkRecords(transaction, page);
   await updateSyncState(transaction, { cursor: page.nextSince, purgedThrough: page.purgedThrough });
   if (page.hasMore) return copyCount;
