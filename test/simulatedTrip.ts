@@ -3,7 +3,7 @@ import type { LatLon } from '../src/domain/geo/coordinates';
 import { getLineLengthM } from '../src/domain/geo/distance';
 import { toPosition } from './routeFixture';
 
-type TripShape = 'one-way' | 'loop' | 'out-and-back';
+type TripShape = 'one-way' | 'loop' | 'out-and-back' | 'day-trips';
 
 type Offset = [eastKm: number, northKm: number];
 
@@ -55,7 +55,8 @@ function splitIntoDays(path: Offset[], dayCount: number): Offset[][] {
 
 function generateDays(random: Random, shape: TripShape, stepKm: number): Offset[][] {
   const dayCount = pickInteger(random, 1, 4);
-  const stepCount = dayCount * pickInteger(random, 20, 40);
+  const stepsPerDay = pickInteger(random, 20, 40);
+  const stepCount = dayCount * stepsPerDay;
   switch (shape) {
     case 'one-way':
       return splitIntoDays(generateRoad(random, stepCount, stepKm), dayCount);
@@ -65,6 +66,10 @@ function generateDays(random: Random, shape: TripShape, stepKm: number): Offset[
       return splitIntoDays(
         addReturn(generateRoad(random, Math.floor(stepCount / 2), stepKm)),
         dayCount,
+      );
+    case 'day-trips':
+      return Array.from({ length: dayCount }, () =>
+        addReturn(generateRoad(random, Math.floor(stepsPerDay / 2), stepKm)),
       );
   }
 }

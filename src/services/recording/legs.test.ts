@@ -280,6 +280,28 @@ test('a place that an earlier day skipped moves to the day that visits it', asyn
   ]);
 });
 
+describe('a place that an earlier day passed, and that is stored after that day', () => {
+  const recordedAt = '2025-05-02T10:00:00.000Z';
+  const earlierDay = [1, 2, 3].map((eastKm) => ({ ...toPosition(eastKm), recordedAt }));
+
+  function describeRouteAfterNextDay(updatedAt) {
+    const inn = { ...buildNamedPosition('Inn', 1.5), updatedAt };
+    return describeRecordedRoute([A, ...earlierDay, inn], [3.1, 4, 5]);
+  }
+
+  test('moves into that day if it was planned before it', async () => {
+    const route = await describeRouteAfterNextDay('2025-05-01T10:00:00.000Z');
+
+    expect(route).toEqual(['A', 1, 'Inn', 2, 3, 3.1, 4, 5]);
+  });
+
+  test('stays if the user put it there afterwards', async () => {
+    const route = await describeRouteAfterNextDay('2025-05-02T20:00:00.000Z');
+
+    expect(route.slice(0, 4)).toEqual(['A', 1, 2, 3]);
+  });
+});
+
 test('a return that starts on the road of an earlier day follows all earlier days', async () => {
   const items = [A, 2, 4, 6, buildNamedPosition('B', 7), 20, 30];
 

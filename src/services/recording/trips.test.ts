@@ -7,7 +7,7 @@ import { recordFixes, startRecording, stopRecording } from './recorder';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const cases = ['one-way', 'loop', 'out-and-back'].flatMap((shape) =>
+const cases = ['one-way', 'loop', 'out-and-back', 'day-trips'].flatMap((shape) =>
   [1, 2, 3, 4, 5, 6].map((seed) => ({ shape, seed })),
 );
 
