@@ -1,5 +1,6 @@
+import { getLineLengthM } from '../geo/distance';
 import type { Place } from '../records';
-import type { Leg } from '../route/route';
+import { getRoutePoints, type Leg } from '../route/route';
 import { findShortestSplits } from './shortestSplits';
 import { getLeadInPenaltyM, getMovePenaltiesM } from './splitPenalties';
 
@@ -10,14 +11,8 @@ function listIntegers(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
 }
 
-/**
- * Returns the route with a recording split at the places that it passed. `recordedIds` are the
- * waypoints of that recording. Places and waypoints both keep their order; within that, each place
- * goes where the route is shortest, which for a place beside the path is the closest approach.
- *
- * A split is the number of the tour's waypoints that precede a place.
- */
-export function splitRecordedPath(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] {
+/** Moves only the places. A split is the number of the tour's waypoints that precede a place. */
+function movePlaces(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] {
   const path = legs.flatMap((leg) => leg.waypoints);
   const isRecordedByIndex = path.map((waypoint) => recordedIds.has(waypoint.id));
   const startSplit = isRecordedByIndex.indexOf(true);
@@ -58,4 +53,40 @@ export function splitRecordedPath(legs: readonly Leg[], recordedIds: ReadonlySet
     place,
     waypoints: path.slice(starts[index], starts[index + 1]),
   }));
+}
+
+/** Returns the route with the recording after all other waypoints, or null if it is there already. */
+function moveRecordingToEnd(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] | null {
+  const lastIndex = legs
+    .map(({ waypoints }) => waypoints.some(({ id }) => !recordedIds.has(id)))
+    .lastIndexOf(true);
+  const earlyWaypoints = legs
+    .slice(0, Math.max(lastIndex, 0))
+    .flatMap(({ waypoints }) => waypoints.filter(({ id }) => recordedIds.has(id)));
+  if (earlyWaypoints.length === 0) return null;
+  return legs.map(({ place, waypoints }, index) => {
+    if (index > lastIndex) return { place, waypoints };
+    const others = waypoints.filter(({ id }) => !recordedIds.has(id));
+    if (index < lastIndex) return { place, waypoints: others };
+    const recorded = waypoints.filter(({ id }) => recordedIds.has(id));
+    return { place, waypoints: [...others, ...earlyWaypoints, ...recorded] };
+  });
+}
+
+/**
+ * Returns the route with a recording split at the places that it passed. `recordedIds` are the
+ * waypoints of that recording. The places keep their order; within that, each
+ * goes where the route is shortest, which for a place beside the path is the closest approach.
+ */
+export function splitRecordedPath(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] {
+  const splitLegs = movePlaces(legs, recordedIds);
+  // A recording that began in an earlier leg either fills that leg in or is the way back along it.
+  const legsInTimeOrder = moveRecordingToEnd(legs, recordedIds);
+  if (!legsInTimeOrder) return splitLegs;
+  const alternative = movePlaces(legsInTimeOrder, recordedIds);
+  // Both are measured from the same origin, or a way back would be shorter as the way to the start.
+  const origin = getRoutePoints(legsInTimeOrder).slice(0, 1);
+  const getLengthM = (route: Leg[]): number =>
+    getLineLengthM([...origin, ...getRoutePoints(route)]);
+  return getLengthM(alternative) < getLengthM(splitLegs) ? alternative : splitLegs;
 }

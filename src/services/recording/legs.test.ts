@@ -302,6 +302,18 @@ describe('a place that an earlier day passed, and that is stored after that day'
   });
 });
 
+describe('a recording that starts in an earlier leg without a path', () => {
+  const items = [A, buildNamedPosition('B', 6), 7, 8];
+
+  test('fills that leg in when it runs along it', async () => {
+    expect(await describeRecordedRoute(items, [2, 3, 4])).toEqual(['A', 2, 3, 4, 'B', 7, 8]);
+  });
+
+  test('follows the earlier path when it is the way back', async () => {
+    expect(await describeRecordedRoute(items, [5, 3, 1])).toEqual(['A', 'B', 7, 8, 5, 3, 1]);
+  });
+});
+
 test('a return that starts on the road of an earlier day follows all earlier days', async () => {
   const items = [A, 2, 4, 6, buildNamedPosition('B', 7), 20, 30];
 
