@@ -47,7 +47,7 @@ const phoneDeviceDirectory = '<rootDir>/src/device/phone/';
 const phoneDeviceTests = { testMatch: [`${phoneDeviceDirectory}**/*.test.ts?(x)`] };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...common,

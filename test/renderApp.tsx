@@ -32,7 +32,7 @@ export async function renderApp<Name extends RouteName>(options: RenderAppOption
   const initialState = routes ? { routes, index: routes.length - 1 } : undefined;
 
   render(<App device={device} initialState={initialState} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 25_000 });
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   return { database, device };
 }
 

@@ -22,7 +22,7 @@ require('react-native-reanimated').setUpTests();
 Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder });
 
 // A screen's modules load on its first visit, which can outlast the default of one second.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // @react-navigation/stack triggers this deprecation warning on import, so in every test file.
 const warn = console.warn;

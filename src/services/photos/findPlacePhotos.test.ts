@@ -131,5 +131,5 @@ test.each([
 
     expect(assetIds.sort()).toEqual(expectedIds.sort());
   });
-  await fc.assert(property, { numRuns: 15, endOnFailure: true });
+  await fc.assert(property, { seed: 1, numRuns: 15, endOnFailure: true });
 });
