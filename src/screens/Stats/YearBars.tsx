@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 
@@ -37,7 +38,7 @@ function ColumnLabel({ text, color }: { text: string; color?: string }) {
   );
 }
 
-export function YearBars({ columns, columnWidth, unit }: YearBarsProps) {
+export const YearBars = memo(function YearBars({ columns, columnWidth, unit }: YearBarsProps) {
   const maxDistanceM = Math.max(...columns.map(({ group }) => group?.totals.distanceM ?? 0));
   const barWidth = Math.min(columnWidth - MIN_BAR_GAP, MAX_BAR_WIDTH);
   const width = columns.length * columnWidth;
@@ -77,7 +78,7 @@ export function YearBars({ columns, columnWidth, unit }: YearBarsProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { paddingBottom: spacing.sm, overflow: 'hidden' },

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -40,7 +40,7 @@ export function YearChart({ years, onYearPress }: YearChartProps) {
   const [hasEarlierYears, setHasEarlierYears] = useState(false);
   const availableWidth =
     useWindowDimensions().width - 2 * (spacing.gutter + CARD_BORDER_WIDTH + CARD_PADDING);
-  const columns = buildYearSeries(years);
+  const columns = useMemo(() => buildYearSeries(years), [years]);
   if (!columns.some((column) => column.group?.totals.distanceM)) return null;
   const columnWidth = getColumnWidth(availableWidth, columns.length);
   const isScrollable = columns.length * MIN_COLUMN_WIDTH > availableWidth;
