@@ -65,7 +65,8 @@ export async function searchTourRecords(
      FROM scores
      LEFT JOIN places ON collection = 'places' AND places.id = record_id
      LEFT JOIN diary ON collection = 'diary' AND diary.id = record_id
-     WHERE score > 0
+     -- A record that scores below the last of the best ones is not looked up.
+     WHERE score >= coalesce((SELECT score FROM scores ORDER BY score DESC LIMIT 1 OFFSET ?3 - 1), 1)
      ORDER BY score DESC, collection = 'diary', places.data ->> 'order', diary.data ->> 'date'
      LIMIT ?3`,
     [encodePatterns(words), tourId, limit],

@@ -29,10 +29,12 @@ function getMatchFlags(normalizedText: string, words: readonly string[]): boolea
 /** Splits a short `text` at the occurrences of the normalised `words`, never inside a grapheme. */
 export function splitAtMatches(text: string, words: readonly string[]): TextSegment[] {
   const flags = getMatchFlags(normalizeSearchText(text), words);
+  if (!flags.includes(true)) return [{ text, isMatch: false }];
   const segments: TextSegment[] = [];
   let start = 0;
   for (const grapheme of text.match(GRAPHEMES) ?? []) {
-    const end = start + normalizeSearchText(grapheme).length;
+    const isAscii = grapheme.length === 1 && grapheme.charCodeAt(0) < 0x80;
+    const end = start + (isAscii ? 1 : normalizeSearchText(grapheme).length);
     const isMatch = flags.slice(start, end).includes(true);
     const lastSegment = segments.at(-1);
     if (lastSegment?.isMatch === isMatch) lastSegment.text += grapheme;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -23,7 +23,12 @@ interface SearchMatchesProps {
   words: string[];
 }
 
-function RecordMatchRow({ match, tour, words }: SearchMatchesProps & { match: RecordMatch }) {
+/** Memoized, because its parent renders for new words before their matches are loaded. */
+const RecordMatchRow = memo(function RecordMatchRow({
+  match,
+  tour,
+  words,
+}: SearchMatchesProps & { match: RecordMatch }) {
   const navigation = useNavigation();
   if (match.collection === 'places') {
     const place = match.record;
@@ -50,7 +55,7 @@ function RecordMatchRow({ match, tour, words }: SearchMatchesProps & { match: Re
       onPress={() => navigation.navigate('DiaryEdit', { entryId: entry.id })}
     />
   );
-}
+});
 
 /**
  * Shows where the words occur in one tour. Each mounted row loads its own matches, so a query that
