@@ -3,10 +3,7 @@ import type { Database, Transaction } from './database';
 /** A negative `cache_size` is in KiB. SQLite allocates the pages only as it needs them. */
 const BULK_CACHE_SIZE = -64 * 1024;
 
-/**
- * Random ids touch every page of an index, which the default cache of 2 MB would write out and read
- * back for nearly every row.
- */
+/** Random ids touch every page of an index, which the usual cache would write out and read back. */
 async function runWithLargeCache<Result>(
   transaction: Transaction,
   work: (transaction: Transaction) => Promise<Result>,

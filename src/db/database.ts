@@ -2,6 +2,9 @@ import { Mutex } from 'async-mutex';
 
 import { MIGRATIONS } from './migrations';
 
+/** Holds a route of 50,000 waypoints, which one edit reads several times. It fills on demand. */
+const CACHE_SIZE_KIB = 24 * 1024;
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's `SQLiteDatabase` that the app uses. */
@@ -66,6 +69,7 @@ async function applyMigrations(driver: SqliteDriver): Promise<void> {
  */
 export async function openDatabase(driver: SqliteDriver): Promise<Database> {
   await driver.execAsync('PRAGMA journal_mode = WAL');
+  await driver.execAsync(`PRAGMA cache_size = ${-CACHE_SIZE_KIB}`);
   await applyMigrations(driver);
 
   const mutex = new Mutex();

@@ -71,13 +71,29 @@ export async function getTourPlaces(connection: Connection, tourId: string): Pro
   return (await selectJson<Place>(connection, query, [tourId])).sort(comparePlaces);
 }
 
+interface WaypointPage {
+  items: string | null;
+  waypoints: Waypoint[];
+}
+
+/**
+ * The pages of the route that was read last. Each edit and each recorded fix reads its route again
+ * and finds most pages unchanged, and comparing a page's text is far cheaper than parsing it.
+ */
+let previousPages: WaypointPage[] = [];
+
+function parsePage(items: string | null, pageIndex: number): WaypointPage {
+  const previousPage = previousPages[pageIndex];
+  return previousPage?.items === items ? previousPage : { items, waypoints: parseItems(items) };
+}
+
 /** Reads in pages, because parsing a long tour at once would block the JavaScript thread. */
 async function getTourWaypoints(
   connection: Connection,
   tourId: string,
   checkpoint?: () => Promise<void>,
 ): Promise<Waypoint[]> {
-  const waypoints: Waypoint[] = [];
+  const pages: WaypointPage[] = [];
   let afterRowId = 0;
   while (true) {
     const [row] = await connection.getAll<{ items: string | null; lastRowId: number }>(
@@ -87,15 +103,20 @@ async function getTourWaypoints(
        )`,
       [tourId, afterRowId],
     );
-    const page = parseItems<Waypoint>(row?.items);
-    waypoints.push(...page);
-    if (!row || page.length < WAYPOINT_PAGE_SIZE) return waypoints;
+    const page = parsePage(row?.items ?? null, pages.length);
+    pages.push(page);
+    if (!row || page.waypoints.length < WAYPOINT_PAGE_SIZE) break;
     afterRowId = row.lastRowId;
     await checkpoint?.();
   }
+  previousPages = pages;
+  return ([] as Waypoint[]).concat(...pages.map((page) => page.waypoints));
 }
 
-/** Ignores whether the tour itself is deleted, so that restoring it needs no new derivation. */
+/**
+ * Ignores whether the tour itself is deleted, so that restoring it needs no new derivation. The
+ * waypoints are shared between calls, and must not be modified.
+ */
 export async function getRoute(
   connection: Connection,
   tourId: string,

@@ -3,6 +3,9 @@ import type { FlatList } from 'react-native-gesture-handler';
 
 import type { PlaceItem } from './usePlaceOrder';
 
+/** An animated scroll mounts every row that it passes. */
+const MAX_ANIMATED_ITEM_COUNT = 50;
+
 export interface PlaceSelection {
   placeId: string;
   source: 'map' | 'list';
@@ -24,7 +27,8 @@ export function usePlaceScrolling(
 
   function scrollToPlace(placeId: string | undefined): void {
     const item = items.find(({ place }) => place.id === placeId);
-    if (item) listRef.current?.scrollToOffset({ offset: getItemOffset(item.index) });
+    const animated = items.length <= MAX_ANIMATED_ITEM_COUNT;
+    if (item) listRef.current?.scrollToOffset({ offset: getItemOffset(item.index), animated });
   }
 
   const revealPlace = useEffectEvent(scrollToPlace);
