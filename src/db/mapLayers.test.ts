@@ -1,6 +1,6 @@
-import { createTestDatabase } from '../../test/database';
+import { createTestDatabase, seedRecords } from '../../test/database';
 import { buildLeg, buildPlace, buildTour } from '../../test/factories';
-import { getMapLayers } from './mapLayers';
+import { getLineDetails, getMapLayers } from './mapLayers';
 
 const tour = buildTour();
 
@@ -12,6 +12,13 @@ test("a tour's places come in route order", async () => {
   expect(layers.places.map(({ name }) => name)).toEqual(['#1', '#2', '#10']);
 });
 
+test('a renamed place has its new name', async () => {
+  const place = buildPlace({ tourId: tour.id });
+  const database = await createTestDatabase({ tours: [tour], places: [place] });
+  await seedRecords(database, { places: [{ ...place, name: 'Vík' }] });
+  expect((await getMapLayers(database)).places).toMatchObject([{ id: place.id, name: 'Vík' }]);
+});
+
 test('a tour with only waypoints has a line', async () => {
   const points = [
     { lat: 47, lon: 11 },
@@ -21,7 +28,14 @@ test('a tour with only waypoints has a line', async () => {
     tours: [tour],
     waypoints: buildLeg(tour.id, null, points),
   });
-  expect((await getMapLayers(database)).lines[0].getDetail().positions).toEqual(points);
+  expect((await getMapLayers(database)).lines[0].getOverview().positions).toEqual(points);
+});
+
+test('only the requested detailed lines are read', async () => {
+  const tours = [tour, buildTour()];
+  const places = tours.map(({ id }) => buildPlace({ tourId: id, lat: 47, lon: 11 }));
+  const details = await getLineDetails(await createTestDatabase({ tours, places }), [tour.id]);
+  expect(details).toEqual({ [tour.id]: '[{"lat":47,"lon":11}]' });
 });
 
 test('a tour without points has no line', async () => {

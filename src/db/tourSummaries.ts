@@ -1,12 +1,13 @@
 import { extendBounds } from '../domain/geo/bounds';
 import type { LatLon } from '../domain/geo/coordinates';
-import type { Leg } from '../domain/route/route';
+import { getRoutePlaces, type Leg } from '../domain/route/route';
 import {
   summarizeRouteInSteps,
   type RouteOutline,
   type TourSummary,
 } from '../domain/route/summary';
 import type { Connection, Transaction } from './database';
+import { encodeMapPlaces } from './mapLayers';
 import { getRoute, selectJson } from './recordReader';
 import { getRouteTopic, LOGBOOK_TOPIC } from './topics';
 
@@ -63,10 +64,11 @@ export async function storeTourSummary(
     placeCount,
     sketch,
   ]);
-  await transaction.run('INSERT OR REPLACE INTO tour_lines VALUES (?, ?, ?, ?)', [
+  await transaction.run('INSERT OR REPLACE INTO tour_lines VALUES (?, ?, ?, ?, ?)', [
     tourId,
     JSON.stringify(bounds),
     JSON.stringify(overview),
+    encodeMapPlaces(getRoutePlaces(legs)),
     JSON.stringify(line),
   ]);
   await transaction.run('DELETE FROM stale_tours WHERE tour_id = ?', [tourId]);

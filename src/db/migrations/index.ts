@@ -4,6 +4,7 @@ import { searchMigration } from './003-search';
 import { syncMigration } from './004-sync';
 import { recordingMigration } from './005-recording';
 import { photosMigration } from './006-photos';
+import { mapPlacesMigration } from './007-mapPlaces';
 
 /** `PRAGMA user_version` counts the applied entries. Append only: never edit a released one. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   syncMigration,
   recordingMigration,
   photosMigration,
+  mapPlacesMigration,
 ];

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createTestDatabase } from '../../../test/database';
-import { buildPlaces, buildTour } from '../../../test/factories';
+import { buildLeg, buildPlaces, buildTour } from '../../../test/factories';
 import { pressControl } from '../../../test/interactions';
 import { getCurrentRoute, renderApp } from '../../../test/renderApp';
 import { toggleFacetValue } from '../../stores/filterStore';
@@ -55,6 +55,16 @@ test('a cluster on one coordinate lists its places, and each leads to its screen
   await pressControl('2 places');
   await pressControl(/^Hotel, Coast/);
   expect(getCurrentRoute()).toMatchObject({ name: 'PlaceDetail', params: { placeId: hotel.id } });
+});
+
+test('a tour that fills the screen is drawn with every bend', async () => {
+  const bends = Array.from({ length: 60 }, (_, index) => ({
+    lat: 48 + (index % 2) * 0.02,
+    lon: 11 + (index + 1) * 0.003,
+  }));
+  const waypoints = buildLeg(alps.id, places[0].id, bends);
+  const map = await renderGlobalMap({ tours: [alps], places: places.slice(0, 2), waypoints });
+  await waitFor(() => expect(map.getView().lines[0].points).toEqual(expect.arrayContaining(bends)));
 });
 
 test('a pressed line is highlighted, and the others are dimmed', async () => {

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
 import { playHaptic } from '../../components/haptics';
 import { MapCallout } from '../../components/map/MapCallout';
 import { MapSurface } from '../../components/map/MapSurface';
-import { useDetailWindow, useMapCamera } from '../../components/map/useMapCamera';
+import { useMapCamera } from '../../components/map/useMapCamera';
 import { usePlaceMarkers } from '../../components/map/usePlaceMarkers';
 import { applyAlpha } from '../../config/colorMath';
 import { sizes } from '../../config/theme';
@@ -13,8 +13,6 @@ import type { LatLon } from '../../domain/geo/coordinates';
 import { LOGBOOK_CLUSTER_RADIUS } from '../../domain/map/clusters';
 import { fitAllBounds } from '../../domain/map/fit';
 import { findPressedPart } from '../../domain/map/hitTest';
-import { LINE_WINDOW_MARGIN } from '../../domain/map/lines';
-import { selectLogbookParts } from '../../domain/map/logbookLines';
 import type { MapFrame, Padding } from '../../domain/map/viewport';
 import type { TourSummary } from '../../domain/route/summary';
 import { useFilterStore } from '../../stores/filterStore';
@@ -22,6 +20,7 @@ import { useSettingsStore } from '../../stores/settingsStore';
 import { CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { NextRegionButton } from './NextRegionButton';
 import { useCalloutItems } from './useCalloutItems';
+import { useLogbookParts } from './useLogbookParts';
 import { useRegions } from './useRegions';
 
 const HIGHLIGHT_EXTRA_WIDTH = 2;
@@ -50,11 +49,7 @@ export function LogbookMap({ tourById, layers, padding }: LogbookMapProps) {
   );
   const top = padding.top + (otherTourCount > 0 ? sizes.touchTarget : 0);
   const camera = useMapCamera({ ...padding, top }, getFitCamera);
-  const detailWindow = useDetailWindow(camera.viewport, LINE_WINDOW_MARGIN);
-  const parts = useMemo(
-    () => (detailWindow ? selectLogbookParts(layers.lines, detailWindow) : []),
-    [layers, detailWindow],
-  );
+  const parts = useLogbookParts(layers.lines, camera.viewport);
 
   const [selection, setSelection] = useState<Selection>({ type: 'none' });
   const selectedTour = selection.type === 'tour' ? tourById.get(selection.tourId) : undefined;
