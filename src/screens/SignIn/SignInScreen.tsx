@@ -46,6 +46,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   }
 
   function returnToEmail() {
+    // Going back would not stop startSession, which takes seconds with a large logbook.
+    if (signIn.isPending) return;
     if (step.name === 'accountSwitch') revokeToken(step.session.token);
     setStep({ name: 'email' });
   }
