@@ -1,6 +1,7 @@
 import { COLLECTIONS, type Collection, type RecordSet } from '../domain/records';
 import type { Connection, Transaction } from './database';
 import { listEditedOwnerIds, requeueRecords } from './outbox';
+import { getLiveRecord } from './recordReader';
 import { eraseRecords } from './recordWriter';
 import { updateSyncState } from './syncState';
 
@@ -26,12 +27,17 @@ export async function hasMarkedRecords(connection: Connection): Promise<boolean>
   return (await connection.getAll('SELECT 1 FROM unconfirmed_records LIMIT 1')).length > 0;
 }
 
+function unmarkIds(transaction: Transaction, collection: Collection, ids: string[]): Promise<void> {
+  return transaction.run(
+    `DELETE FROM unconfirmed_records WHERE collection = ? AND record_id IN ${IDS}`,
+    [collection, JSON.stringify(ids)],
+  );
+}
+
 export async function unmarkRecords(transaction: Transaction, records: RecordSet): Promise<void> {
   for (const collection of COLLECTIONS) {
-    await transaction.run(
-      `DELETE FROM unconfirmed_records WHERE collection = ? AND record_id IN ${IDS}`,
-      [collection, JSON.stringify(records[collection].map((record) => record.id))],
-    );
+    const ids = records[collection].map((record) => record.id);
+    await unmarkIds(transaction, collection, ids);
   }
 }
 
@@ -96,9 +102,54 @@ export async function keepLiveMarkedRecords(transaction: Transaction): Promise<v
   }
 }
 
-export async function eraseMarkedRecords(transaction: Transaction): Promise<void> {
-  for (const collection of COLLECTIONS) {
-    await eraseRecords(transaction, collection, await listMarkedIds(transaction, collection));
+async function eraseListedRecords(
+  transaction: Transaction,
+  listIds: (collection: Collection) => Promise<string[]>,
+): Promise<void> {
+  // Children go first, because listIds may find them through their parents.
+  for (const collection of [...COLLECTIONS].reverse()) {
+    const ids = await listIds(collection);
+    await eraseRecords(transaction, collection, ids);
+    await unmarkIds(transaction, collection, ids);
+    // Erasing its children has marked a tour as stale, which would give it a summary again.
+    if (collection === 'tours') {
+      await transaction.run(`DELETE FROM stale_tours WHERE tour_id IN ${IDS}`, [
+        JSON.stringify(ids),
+      ]);
+    }
   }
-  await unmarkAllRecords(transaction);
+}
+
+export function eraseMarkedRecords(transaction: Transaction): Promise<void> {
+  return eraseListedRecords(transaction, (collection) => listMarkedIds(transaction, collection));
+}
+
+/** Lists the marked tours that are deleted and have no pending edits under them. */
+export async function listMarkedDeletedTourIds(connection: Connection): Promise<string[]> {
+  const rows = await connection.getAll<{ id: string }>(
+    `SELECT id FROM tours WHERE id IN (${selectMarkedIds('tours')}) AND deleted`,
+  );
+  if (rows.length === 0) return [];
+  const editedIds = (await listEditedOwnerIds(connection)).tours;
+  return rows.map((row) => row.id).filter((id) => !editedIds.has(id));
+}
+
+const IS_IN_TOUR: Record<Collection, string> = {
+  tours: 'id = ?1',
+  places: 'tour_id = ?1',
+  waypoints: 'tour_id = ?1',
+  diary: 'tour_id = ?1 OR place_id IN (SELECT id FROM places WHERE tour_id = ?1)',
+};
+
+/** Erases the marked records of a deleted tour, unless the tour has been restored meanwhile. */
+export async function eraseDeletedTour(transaction: Transaction, tourId: string): Promise<void> {
+  if (await getLiveRecord(transaction, 'tours', tourId)) return;
+  await eraseListedRecords(transaction, async (collection) => {
+    const rows = await transaction.getAll<{ id: string }>(
+      `SELECT id FROM ${collection} WHERE (${IS_IN_TOUR[collection]})
+       AND EXISTS (${selectMarkedIds(collection)} AND record_id = ${collection}.id)`,
+      [tourId],
+    );
+    return rows.map((row) => row.id);
+  });
 }

@@ -1,10 +1,12 @@
-import type { Transaction } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 import {
   beginFullPull,
+  eraseDeletedTour,
   eraseMarkedRecords,
   hasMarkedRecords,
   keepEditedMarkedRecords,
   keepLiveMarkedRecords,
+  listMarkedDeletedTourIds,
   unmarkRecords,
 } from '../../db/fullPull';
 import { deletePendingPush, getPendingPush } from '../../db/pendingPush';
@@ -12,6 +14,7 @@ import { getSyncState, updateSyncState, type SyncState } from '../../db/syncStat
 import { countRecords, sumCounts } from '../../domain/exportFormat';
 import { yieldToEventLoop } from '../yieldToEventLoop';
 import { mergePage } from './mergePage';
+import { processToursGradually } from './processToursGradually';
 import { createThrottledRefresh, refreshStaleToursGradually } from './staleTours';
 import type { PullPage } from './syncApi';
 import type { SyncContext } from './syncContext';
@@ -61,6 +64,16 @@ async function storePage(
   return copyCount;
 }
 
+/**
+ * Erases the deleted tours that the server has purged. After a Delete all these are the whole
+ * logbook, for which the transaction of `lastPage` would block every screen.
+ */
+async function erasePurgedTours(database: Database, lastPage: PullPage): Promise<void> {
+  const pulledIds = new Set(lastPage.tours.map((tour) => tour.id));
+  const purgedIds = (await listMarkedDeletedTourIds(database)).filter((id) => !pulledIds.has(id));
+  await processToursGradually(database, purgedIds, eraseDeletedTour);
+}
+
 async function storePages(context: SyncContext, firstPage: PullPage): Promise<void> {
   const { database, api, token, signal } = context;
   const refreshIfDue = createThrottledRefresh(database);
@@ -82,6 +95,7 @@ async function storePages(context: SyncContext, firstPage: PullPage): Promise<vo
     // If storing throws, nothing awaits nextPage, whose rejection would then be unhandled.
     nextPage?.catch(() => undefined);
     if (nextPage) await yieldToEventLoop();
+    else await erasePurgedTours(database, page);
 
     const copyCount = await database.runTransaction((transaction) =>
       storePage(transaction, state, currentPage),
