@@ -53,6 +53,14 @@ async function requestNotificationPermission(): Promise<void> {
   await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 }
 
+function getDistanceIntervalM(minMoveM: number): number {
+  // Android pauses timers in the background, so only a fix can end a recording at its deadline.
+  // With a distance filter, a stationary phone would get none and keep its GPS on.
+  if (Platform.OS === 'android') return 0;
+  // Half the step, so that a fix that falls just short does not double the spacing.
+  return minMoveM / 2;
+}
+
 export const phoneLocation: LocationDevice = {
   async getAccess() {
     const [isServiceEnabled, foreground, background] = await Promise.all([
@@ -88,8 +96,7 @@ export const phoneLocation: LocationDevice = {
       // Balanced accuracy leaves GPS off on Android, which yields nothing usable outside towns.
       accuracy: Location.Accuracy.High,
       timeInterval: intervalS * 1000,
-      // Half the step, so that a fix that falls just short does not double the spacing.
-      distanceInterval: minMoveM / 2,
+      distanceInterval: getDistanceIntervalM(minMoveM),
       activityType: ACTIVITY_TYPES[tourType],
       // Once paused, iOS does not resume until the app is opened.
       pausesUpdatesAutomatically: false,
