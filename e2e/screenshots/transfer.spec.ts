@@ -114,6 +114,10 @@ test('sharing', async ({ page }) => {
   await openApp(page, { records: iceland });
   await openShareSheet(page, iceland.tours[0]?.id ?? '', 'Share by QR');
   await captureScreen(page, 'share-qr');
+
+  const code = page.getByRole('img', { name: 'QR code of this tour' });
+  await expect(code).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('switch', { name: /^Include diary/ })).toBeInViewport({ ratio: 1 });
 });
 
 test('sharing a tour that is too large for a code', async ({ page }) => {

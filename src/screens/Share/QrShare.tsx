@@ -11,12 +11,18 @@ import { hasNotes } from '../../services/export/tourRecords';
 import type { QrContent } from '../../services/qrPayload';
 
 const MAX_CARD_SIZE = 400;
+/** The backdrop, header and footer of the sheet on a small phone. The code must fit between them. */
+const RESERVED_HEIGHT = 312;
 
 /** Four modules of the smallest code that a tour gives, as a share of the card's side. */
 const QUIET_ZONE_SHARE = 0.065;
 
 function listContent(records: RecordSet): string[] {
   return formatRecordCounts({ ...countRecords(records), tours: 0 });
+}
+
+export function isPathDropped(records: RecordSet, share: QrContent): boolean {
+  return share.records.waypoints.length < records.waypoints.length;
 }
 
 interface QrShareProps {
@@ -26,7 +32,8 @@ interface QrShareProps {
 }
 
 export function QrShare({ records, share }: QrShareProps) {
-  const cardSize = Math.min(useWindowDimensions().width - 2 * spacing.gutter, MAX_CARD_SIZE);
+  const { width, height } = useWindowDimensions();
+  const cardSize = Math.min(width - 2 * spacing.gutter, height - RESERVED_HEIGHT, MAX_CARD_SIZE);
 
   if (!share) {
     const hasText = records.diary.length > 0 || hasNotes(records);
@@ -64,7 +71,7 @@ export function QrShare({ records, share }: QrShareProps) {
         <Text variant="label" align="center">
           {listContent(share.records).join(' · ') || 'No places yet'}
         </Text>
-        {share.records.waypoints.length < records.waypoints.length && (
+        {isPathDropped(records, share) && (
           <Text variant="metadata" align="center">
             {'The recorded path doesn’t fit in a code.\nShare the file to include it.'}
           </Text>

@@ -12,16 +12,19 @@ import { LOGBOOK_TOPIC } from '../../db/topics';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useDevice } from '../../hooks/useDevice';
 import { useExportTask } from '../../hooks/useExportTask';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { exportTour } from '../../services/export/exportTour';
 import { readTourRecords, removeDiaryAndNotes } from '../../services/export/tourRecords';
 import { createQrShare } from '../../services/qrPayload';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
 import { FileShare } from './FileShare';
-import { QrShare } from './QrShare';
+import { isPathDropped, QrShare } from './QrShare';
 
 export type ShareMode = 'qr' | 'file' | 'gpx';
 
 const QR_SUBTITLE = 'On the other phone, open Import and scan.';
+/** In a narrow window, the note about the path lies below the visible part of the sheet. */
+const QR_WITHOUT_PATH_SUBTITLE = 'Scan it in Import. The path is left out.';
 const FILE_TEXTS = {
   json: {
     subtitle: 'Whoever opens the file gets their own copy.',
@@ -48,6 +51,7 @@ export function ShareTourSheet({ mode, ...props }: ShareTourSheetProps) {
 
 function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode: ShareMode }) {
   const { files } = useDevice();
+  const isNarrow = useIsNarrowWindow();
   const includesDiary = useSettingsStore((settings) => settings.includesDiaryInShare);
   const {
     data: records,
@@ -68,14 +72,19 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
     [mode, records],
   );
   const showsCode = mode === 'qr' && (isPending || qrShare !== null);
+  const qrSubtitle =
+    isNarrow && records && qrShare && isPathDropped(records, qrShare)
+      ? QR_WITHOUT_PATH_SUBTITLE
+      : QR_SUBTITLE;
   const format = mode === 'gpx' ? 'gpx' : 'json';
   const texts = FILE_TEXTS[format];
+  const switchSubtitle = `${includesDiary ? 'Besides' : 'Only'} ${texts.content}`;
   const task = useExportTask(
     async (options) => records && exportTour(files, records, { ...options, format }),
   );
 
   // A short export opens the share sheet before it has any progress to report.
-  const footer =
+  const action =
     task.fraction === undefined ? (
       <Button
         label={texts.button}
@@ -94,11 +103,19 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       isOpen
       onClose={onClose}
       title="Share this tour"
-      subtitle={showsCode ? QR_SUBTITLE : texts.subtitle}
+      subtitle={showsCode ? qrSubtitle : texts.subtitle}
       footer={
         <>
+          {/* Pinned, so that the code is never on screen without it. */}
+          <SwitchRow
+            icon={isNarrow ? undefined : 'notebook-outline'}
+            title="Include diary and notes"
+            subtitle={isNarrow && mode === 'qr' ? undefined : switchSubtitle}
+            isOn={includesDiary}
+            onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
+          />
           {task.errorMessage && <Notice tone="danger" message={task.errorMessage} />}
-          {footer}
+          {action}
         </>
       }
     >
@@ -108,13 +125,6 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
       )}
       {records && mode === 'qr' && <QrShare records={records} share={qrShare} />}
       {records && mode !== 'qr' && <FileShare records={records} format={format} />}
-      <SwitchRow
-        icon="notebook-outline"
-        title="Include diary and notes"
-        subtitle={`${includesDiary ? 'Besides' : 'Only'} ${texts.content}`}
-        isOn={includesDiary}
-        onChange={(isOn) => updateSettings({ includesDiaryInShare: isOn })}
-      />
     </Sheet>
   );
 }
