@@ -46,6 +46,17 @@ test('a selected waypoint can be deleted', async ({ page }) => {
   await expect(page.getByText(STRAIGHT_SUMMARY)).toBeVisible();
 });
 
+test('the sheet of one leg is only as high as its content', async ({ page }) => {
+  await openPathEditor(page);
+
+  await page.getByRole('button', { name: 'Clear a leg' }).click();
+
+  const row = page.getByRole('button', { name: /Landsberg to Wasserburg/ });
+  await expect(row).toBeInViewport({ ratio: 1 });
+  await row.hover();
+  expect((await row.boundingBox())!.y).toBeGreaterThan(page.viewportSize()!.height / 2);
+});
+
 test('clearing a leg can be undone', async ({ page }) => {
   await openPathEditor(page);
   await page.getByRole('button', { name: 'Clear a leg' }).click();
