@@ -114,6 +114,19 @@ test('the sheet keeps its height while a form covers the tour', async ({ page })
   await expect(page.getByTestId('place-row').last()).toBeInViewport({ ratio: 1 });
 });
 
+for (const [edge, y] of [
+  ['top', 1],
+  ['bottom', 43],
+] as const) {
+  test(`"Add a place here" responds at the ${edge} of a 44 pt target`, async ({ page }) => {
+    await openTour(page, THREE_PLACES);
+
+    await getButton(page, 'Add a place here, after Munich').click({ position: { x: 20, y } });
+
+    await expect(page.getByRole('searchbox')).toBeVisible();
+  });
+}
+
 test('Undo brings a deleted place back into the list', async ({ page }) => {
   await openTour(page, THREE_PLACES);
   const rows = page.getByTestId('place-row');

@@ -24,7 +24,8 @@ export function LegRow({ distanceM, color, height, positionLabel, onAddPlace }: 
   const unit = useSettingsStore((settings) => settings.unit);
   const isNarrow = useIsNarrowWindow();
   const lineColor = applyAlpha(getLegibleColor(color), 0.45);
-  const verticalSlop = Math.max(0, (sizes.touchTarget - height) / 2);
+  // The button extends over the row above. Below, the list's next cell would win the hit test.
+  const overlap = Math.max(0, sizes.touchTarget - height);
   return (
     <Row style={[styles.row, { height }]}>
       <View style={styles.lineColumn}>
@@ -35,9 +36,8 @@ export function LegRow({ distanceM, color, height, positionLabel, onAddPlace }: 
       </Text>
       <Touchable
         aria-label={`Add a place here, ${positionLabel}`}
-        hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
         onPress={() => onAddPlace()}
-        style={styles.button}
+        style={[styles.button, { marginTop: -overlap, paddingTop: overlap }]}
       >
         <Icon name="plus" size={14} color={colors.primary} />
         <Text variant="caption" numberOfLines={1} style={styles.buttonLabel}>

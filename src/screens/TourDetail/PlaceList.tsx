@@ -8,7 +8,7 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 
 import { playHaptic } from '../../components/haptics';
-import { spacing } from '../../config/theme';
+import { sizes, spacing } from '../../config/theme';
 import type { Place, Tour } from '../../domain/records';
 import type { Leg } from '../../domain/route/route';
 import { LegRow } from './LegRow';
@@ -40,7 +40,7 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
 
   const { placeHeight, legHeight } = getRowHeights(useWindowDimensions().fontScale);
   const itemHeight = placeHeight + legHeight;
-  const headerHeight = leadingDistanceM === null ? 0 : legHeight;
+  const headerHeight = leadingDistanceM === null ? 0 : Math.max(legHeight, sizes.touchTarget);
   const getItemOffset = (index: number): number => headerHeight + index * itemHeight;
   const { listRef, onContentSizeChange } = usePlaceScrolling(items, selection, getItemOffset);
 
@@ -49,7 +49,7 @@ export function PlaceList({ tour, legs, selection, onPlacePress }: PlaceListProp
       <LegRow
         distanceM={distanceM}
         color={tour.color}
-        height={legHeight}
+        height={insertIndex === 0 ? headerHeight : legHeight}
         positionLabel={positionLabel}
         onAddPlace={() => navigation.navigate('PlaceEdit', { tourId: tour.id, insertIndex })}
       />

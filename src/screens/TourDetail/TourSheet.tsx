@@ -3,11 +3,15 @@ import { createContext, useContext, useEffect, useRef, useState, type ReactNode 
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { colors, motion, radii, spacing } from '../../config/theme';
+import { colors, motion, radii, sizes, spacing } from '../../config/theme';
 import { SHEET_INDEX, type SheetLayout } from './useSheetLayout';
 
 /** A touch that moves less than this many points stays a press on the tabs. */
 const PAN_ACTIVATION_OFFSET: [number, number] = [-8, 8];
+
+const GRABBER_TARGET_HEIGHT = 25;
+/** Upwards only: the header below is a later sibling, which wins the hit test. */
+const GRABBER_HIT_SLOP = { top: sizes.touchTarget - GRABBER_TARGET_HEIGHT };
 
 const HeaderContext = createContext<ReactNode>(null);
 
@@ -28,7 +32,7 @@ interface TourSheetProps {
  * related to the sheet's, so the two are given separate areas.
  */
 export function TourSheet({ layout, header, children }: TourSheetProps) {
-  const { containerHeight, isVisible, heights, sheetTop, index, setIndex } = layout;
+  const { containerHeight, heights, sheetTop, index, setIndex } = layout;
   const [collapsedHeight] = heights;
   // The sheet lays its content out for the highest index, which would leave a list's end off screen.
   const visibleAreaStyle = useAnimatedStyle(() => ({
@@ -40,20 +44,15 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
   const [initialIndex] = useState(index);
   const sheetRef = useRef<BottomSheet>(null);
   useEffect(() => {
-    if (isVisible) sheetRef.current?.snapToIndex(index);
-  }, [index, isVisible]);
-
-  function handleChange(nextIndex: number, position: number): void {
-    // In a container of height 0, every snap point is at position 0 and the sheet reports the first.
-    if (position > 0) setIndex(nextIndex);
-  }
+    sheetRef.current?.snapToIndex(index);
+  }, [index]);
 
   const handle = (
     <View style={styles.header} onLayout={layout.onHeaderLayout}>
       <Pressable
         role="button"
         aria-label={isExpanded ? 'Show the map' : 'Expand the panel'}
-        hitSlop={spacing.md}
+        hitSlop={GRABBER_HIT_SLOP}
         onPress={() => setIndex(isExpanded ? SHEET_INDEX.half : index + 1)}
         style={styles.grabberTarget}
       >
@@ -82,7 +81,7 @@ export function TourSheet({ layout, header, children }: TourSheetProps) {
         accessibilityRole={null}
         accessibilityLabel={null}
         style={styles.sheet}
-        onChange={handleChange}
+        onChange={(nextIndex) => setIndex(nextIndex)}
       >
         <Animated.View style={visibleAreaStyle}>{children}</Animated.View>
       </BottomSheet>
@@ -97,6 +96,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   header: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  grabberTarget: { alignSelf: 'center', paddingHorizontal: spacing.xxl, paddingVertical: 10 },
+  grabberTarget: {
+    height: GRABBER_TARGET_HEIGHT,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+  },
   grabber: { width: 40, height: 5, borderRadius: radii.pill, backgroundColor: colors.track },
 });

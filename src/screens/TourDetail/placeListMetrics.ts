@@ -7,8 +7,8 @@ export const DRAG_HANDLE_WIDTH = sizes.touchTarget;
 export function getRowHeights(fontScale: number): { placeHeight: number; legHeight: number } {
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
   const textHeight = (typography.row.lineHeight + typography.metadata.lineHeight) * scale;
-  return {
-    placeHeight: Math.ceil(Math.max(TILE_SIZE, textHeight)) + spacing.md,
-    legHeight: Math.ceil(typography.caption.lineHeight * Math.max(1, scale)) + spacing.sm,
-  };
+  const placeHeight = Math.ceil(Math.max(TILE_SIZE, textHeight)) + spacing.md;
+  const legTextHeight = Math.ceil(typography.caption.lineHeight * scale) + spacing.sm;
+  // A place and its leg hold two touch targets, one above the other.
+  return { placeHeight, legHeight: Math.max(legTextHeight, 2 * sizes.touchTarget - placeHeight) };
 }

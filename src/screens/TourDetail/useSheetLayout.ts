@@ -19,8 +19,6 @@ type SheetHeights = [collapsed: number, half: number, expanded: number];
 export interface SheetLayout {
   /** The height of the area that the map and the sheet share. */
   containerHeight: number;
-  /** False while the screen is covered by another and reports a height of 0. */
-  isVisible: boolean;
   heights: SheetHeights;
   /** The distance from the container's top to the sheet's, which follows a drag. */
   sheetTop: SharedValue<number>;
@@ -46,7 +44,6 @@ export function useSheetLayout(initialIndex: number): SheetLayout {
   const estimatedHeight = useWindowDimensions().height - insets.bottom - ESTIMATED_FOOTER_HEIGHT;
   const [containerHeight, setContainerHeight] = useState(estimatedHeight);
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
-  const [isVisible, setIsVisible] = useState(true);
   const [index, setIndex] = useState(initialIndex);
 
   const top = insets.top + TOP_BAR_HEIGHT;
@@ -59,24 +56,14 @@ export function useSheetLayout(initialIndex: number): SheetLayout {
     index === SHEET_INDEX.collapsed ? heights[SHEET_INDEX.collapsed] : heights[SHEET_INDEX.half];
   const mapPadding = useMemo(() => ({ top, bottom }), [top, bottom]);
 
-  function onContainerLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setIsVisible(layout.height > 0);
-    if (layout.height > 0) setContainerHeight(layout.height);
-  }
-
-  function onHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.height > 0) setHeaderHeight(layout.height);
-  }
-
   return {
     containerHeight,
-    isVisible,
     heights,
     sheetTop,
     index,
     setIndex,
     mapPadding,
-    onContainerLayout,
-    onHeaderLayout,
+    onContainerLayout: ({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height),
+    onHeaderLayout: ({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height),
   };
 }
