@@ -1,18 +1,33 @@
 import type { Page } from '@playwright/test';
 
 import { buildPlaces, buildTour } from '../../test/factories';
-import { captureScreen, expect, navigateTo, openApp, test } from '../support';
+import { captureScreen, expect, launchApp, navigateTo, openApp, test } from '../support';
 
 const tour = buildTour();
 const records = { tours: [tour], places: buildPlaces(tour.id, [{}, { lat: 46.5 }]) };
 
+async function openTourList(page: Page): Promise<void> {
+  await openApp(page, { records });
+  await expect(page.getByTestId('tour-row')).toBeVisible();
+}
+
 const SCREENS = [
   {
+    name: 'tours',
+    prepare: launchApp,
+    open: (page: Page) => navigateTo(page, 'Tours'),
+  },
+  {
     name: 'tour-detail',
+    prepare: openTourList,
     open: (page: Page) => navigateTo(page, 'TourDetail', { tourId: tour.id }),
   },
-  { name: 'global-map', open: (page: Page) => navigateTo(page, 'GlobalMap') },
-  { name: 'stats', open: (page: Page) => navigateTo(page, 'Stats') },
+  {
+    name: 'global-map',
+    prepare: openTourList,
+    open: (page: Page) => navigateTo(page, 'GlobalMap'),
+  },
+  { name: 'stats', prepare: openTourList, open: (page: Page) => navigateTo(page, 'Stats') },
 ];
 
 // In a browser, expo-sqlite posts each statement to a worker.
@@ -28,13 +43,9 @@ function rejectQueries(): void {
 
 test.use({ expectedConsoleMessage: /SQLITE_IOERR/ });
 
-test.beforeEach(async ({ page }) => {
-  await openApp(page, { records });
-  await expect(page.getByTestId('tour-row')).toBeVisible();
-});
-
-for (const { name, open } of SCREENS) {
+for (const { name, prepare, open } of SCREENS) {
   test(`${name} while loading`, async ({ page }) => {
+    await prepare(page);
     await page.evaluate(dropQueries);
     await open(page);
     await page.getByRole('progressbar').first().scrollIntoViewIfNeeded();
@@ -42,6 +53,7 @@ for (const { name, open } of SCREENS) {
   });
 
   test(`${name} after a failed read`, async ({ page }) => {
+    await prepare(page);
     await page.evaluate(rejectQueries);
     await open(page);
     await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();

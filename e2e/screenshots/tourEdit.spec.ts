@@ -1,5 +1,5 @@
 import { buildTour } from '../../test/factories';
-import { captureScreen, navigateTo, openApp, test } from '../support';
+import { captureScreen, expect, navigateTo, openApp, test } from '../support';
 import { pickDate } from '../support/pickDate';
 
 const tour = buildTour({
@@ -42,7 +42,7 @@ test('tour edit: existing tour and deletion', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete tour' }).click();
   await captureScreen(page, 'tour-edit-delete');
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await captureScreen(page, 'tour-edit-undo');
+  await expect(page.getByText('No tours yet')).toBeVisible();
 
   await navigateTo(page, 'TourEdit', { tourId: tour.id });
   await captureScreen(page, 'tour-edit-deleted');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildPlaces, buildTour } from '../../test/factories';
-import { captureScreen, expect, openApp, test } from '../support';
+import { captureScreen, expect, getButton, openApp, test } from '../support';
 import { generateLongLogbook } from './longLogbook';
 
 async function searchTours(page: Page, query: string) {
@@ -12,6 +12,20 @@ test('the empty list', async ({ page }) => {
   await openApp(page);
   await expect(page.getByText('No tours yet')).toBeVisible();
   await captureScreen(page, 'tours-empty');
+});
+
+test('the empty list under a snackbar', async ({ page }) => {
+  await openApp(page, { records: { tours: [buildTour()] } });
+  await page.getByTestId('tour-row').click();
+  await getButton(page, 'Tour menu').click();
+  await getButton(page, 'Delete tour').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('No tours yet')).toBeVisible();
+
+  const snackbarBox = (await page.getByRole('alert').boundingBox())!;
+  const { y, height } = (await getButton(page, 'Import a tour').boundingBox())!;
+  expect(y >= snackbarBox.y + snackbarBox.height || y + height <= snackbarBox.y).toBe(true);
+  await captureScreen(page, 'tours-empty-snackbar');
 });
 
 test('one tour with a name of 120 characters', async ({ page }) => {

@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { colors } from '../../config/theme';
+import { Footer } from '../../components/Footer';
+import { Row } from '../../components/Row';
+import { colors, spacing } from '../../config/theme';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+
+/** In a shorter window, a snackbar would cover centred buttons. It always clears a footer. */
+const MIN_HEIGHT_FOR_CENTERED_BUTTONS = 820;
 
 function RouteIllustration() {
   return (
@@ -29,20 +36,51 @@ function RouteIllustration() {
 
 export function NoToursState() {
   const navigation = useNavigation();
-  return (
-    <EmptyState
-      illustration={<RouteIllustration />}
-      title="No tours yet"
-      message="Start with the last trip you took, or bring in one that a friend shared."
-    >
-      <Button label="New tour" icon="plus" onPress={() => navigation.navigate('TourEdit')} />
+  const { height, fontScale } = useWindowDimensions();
+  const hasFooter = height / fontScale < MIN_HEIGHT_FOR_CENTERED_BUTTONS;
+  const showsIcons = !useIsNarrowWindow();
+  const buttonStyle = hasFooter && styles.footerButton;
+
+  const buttons = (
+    <>
+      <Button
+        label="New tour"
+        icon={showsIcons ? 'plus' : undefined}
+        style={buttonStyle}
+        onPress={() => navigation.navigate('TourEdit')}
+      />
       <Button
         label="Import"
         aria-label="Import a tour"
-        icon="tray-arrow-down"
+        icon={showsIcons ? 'tray-arrow-down' : undefined}
         variant="secondary"
+        style={buttonStyle}
         onPress={() => navigation.navigate('Import')}
       />
-    </EmptyState>
+    </>
+  );
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          illustration={<RouteIllustration />}
+          title="No tours yet"
+          message="Start with the last trip you took, or bring in one that a friend shared."
+        >
+          {!hasFooter && buttons}
+        </EmptyState>
+      </ScrollView>
+      {hasFooter && (
+        <Footer>
+          <Row>{buttons}</Row>
+        </Footer>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: 2 * spacing.xxl },
+  footerButton: { flex: 1 },
+});

@@ -27,18 +27,15 @@ export function ToursScreen() {
         </View>
       );
     }
-    if (status === 'success' && hasTours) {
-      return <TourList allTours={allTours} tours={tours} words={words} sort={sort} />;
-    }
-    return (
-      <ScrollView contentContainerStyle={styles.state}>
-        {status === 'error' ? (
+    if (status === 'error') {
+      return (
+        <ScrollView contentContainerStyle={styles.state}>
           <ErrorState title="Couldn’t load your tours" onRetry={reload} />
-        ) : (
-          <NoToursState />
-        )}
-      </ScrollView>
-    );
+        </ScrollView>
+      );
+    }
+    if (!hasTours) return <NoToursState />;
+    return <TourList allTours={allTours} tours={tours} words={words} sort={sort} />;
   }
 
   return (
