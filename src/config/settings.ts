@@ -23,8 +23,6 @@ export const TOUR_SORT_LABELS: Record<TourSort, string> = {
   'places-asc': 'Fewest places',
 };
 
-export const TOUR_SORTS = Object.keys(TOUR_SORT_LABELS) as TourSort[];
-
 export const LINE_WIDTHS = [1, 2, 3, 4, 5, 6, 7, 8];
 
 /** Device-only: never synced and never exported. */

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { OptionSheet } from '../../components/OptionSheet';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SortSheet } from '../../components/SortSheet';
 import { Stepper } from '../../components/Stepper';
 import { SwitchRow } from '../../components/SwitchRow';
 import {
@@ -14,7 +14,6 @@ import {
   MAP_STYLE_LABELS,
   MAP_STYLES,
   TOUR_SORT_LABELS,
-  TOUR_SORTS,
 } from '../../config/settings';
 import { spacing } from '../../config/theme';
 import { updateSettings, useSettingsStore } from '../../stores/settingsStore';
@@ -22,7 +21,6 @@ import { DisplayPreview } from './DisplayPreview';
 
 const MAP_STYLE_OPTIONS = MAP_STYLES.map((value) => ({ value, label: MAP_STYLE_LABELS[value] }));
 const UNIT_OPTIONS = DISTANCE_UNITS.map((value) => ({ value, label: value }));
-const SORT_OPTIONS = TOUR_SORTS.map((value) => ({ value, label: TOUR_SORT_LABELS[value] }));
 
 export function DisplaySection() {
   const settings = useSettingsStore();
@@ -84,11 +82,10 @@ export function DisplaySection() {
           onPress={() => setIsSortSheetOpen(true)}
         />
       </Card>
-      <OptionSheet
+      <SortSheet
         isOpen={isSortSheetOpen}
         title="Default sort"
-        options={SORT_OPTIONS}
-        value={settings.defaultSort}
+        sort={settings.defaultSort}
         onChange={(defaultSort) => updateSettings({ defaultSort })}
         onClose={() => setIsSortSheetOpen(false)}
       />

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { SearchField } from '../../components/SearchField';
+import { SortSheet } from '../../components/SortSheet';
 import { TOUR_SORT_LABELS, type TourSort } from '../../config/settings';
 import { spacing } from '../../config/theme';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { setSearchQuery, useFilterStore } from '../../stores/filterStore';
-import { SortSheet } from './SortSheet';
 
 /** Keeps a pasted text far below SQLite's limit on the length of a pattern. */
 const MAX_QUERY_LENGTH = 500;
@@ -42,6 +42,7 @@ export function SearchBar({ sort, onSortChange }: SearchBarProps) {
       <SortSheet
         isOpen={isSortSheetOpen}
         onClose={() => setIsSortSheetOpen(false)}
+        title="Sort tours"
         sort={sort}
         onChange={onSortChange}
       />

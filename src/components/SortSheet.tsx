@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { TOUR_SORT_LABELS, type TourSort } from '../../config/settings';
-import { colors, spacing } from '../../config/theme';
+import { SegmentedControl } from './SegmentedControl';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { TOUR_SORT_LABELS, type TourSort } from '../config/settings';
+import { colors, spacing } from '../config/theme';
 
 const SORT_GROUPS: { title: string; sorts: TourSort[] }[] = [
   { title: 'Start date', sorts: ['date-desc', 'date-asc'] },
@@ -16,13 +16,14 @@ const SORT_GROUPS: { title: string; sorts: TourSort[] }[] = [
 interface SortSheetProps {
   isOpen: boolean;
   onClose: () => void;
+  title: string;
   sort: TourSort;
   onChange: (sort: TourSort) => void;
 }
 
-export function SortSheet({ isOpen, onClose, sort, onChange }: SortSheetProps) {
+export function SortSheet({ sort, onChange, ...sheet }: SortSheetProps) {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Sort tours">
+    <Sheet {...sheet}>
       {SORT_GROUPS.map(({ title, sorts }) => (
         <View key={title} style={styles.group}>
           <Text variant="label" color={colors.textSecondary}>
@@ -33,7 +34,7 @@ export function SortSheet({ isOpen, onClose, sort, onChange }: SortSheetProps) {
             options={sorts.map((value) => ({ value, label: TOUR_SORT_LABELS[value] }))}
             value={sort}
             onChange={(value) => {
-              onClose();
+              sheet.onClose();
               onChange(value);
             }}
           />
