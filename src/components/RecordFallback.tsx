@@ -14,13 +14,19 @@ interface RecordFallbackProps {
   queries: UseQueryResult[];
 }
 
+/** Whether `queries` have neither failed nor settled on a deleted record. */
+export function isRecordLoading(queries: UseQueryResult[]): boolean {
+  if (queries.some((query) => query.isError)) return false;
+  return queries.some((query) => query.isFetching) || queries.every((query) => query.data !== null);
+}
+
 function FallbackContent({ recordName, queries }: RecordFallbackProps) {
   const navigation = useNavigation();
   if (queries.some((query) => query.isError)) {
     const refetchQueries = () => queries.forEach((query) => void query.refetch());
     return <ErrorState title={`Couldn’t open this ${recordName}`} onRetry={refetchQueries} />;
   }
-  if (queries.some((query) => query.isFetching) || queries.every((query) => query.data !== null)) {
+  if (isRecordLoading(queries)) {
     return (
       <>
         <Skeleton height={220} />

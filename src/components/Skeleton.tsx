@@ -1,5 +1,11 @@
-import { useEffect } from 'react';
-import { StyleSheet, type DimensionValue } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -7,7 +13,58 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { applyAlpha } from '../config/colorMath';
 import { colors, radii, spacing } from '../config/theme';
+import { Row } from './Row';
+
+interface SkeletonGroupProps {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Stacks and pulses its shapes, as one element for a screen reader. */
+export function SkeletonGroup({ style, children }: SkeletonGroupProps) {
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(
+    () => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)),
+    [opacity],
+  );
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.group, style, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+interface SkeletonBlockProps {
+  height: number;
+  width?: DimensionValue;
+  radius?: number;
+}
+
+export function SkeletonBlock({ height, width, radius = radii.tile }: SkeletonBlockProps) {
+  return <View style={[styles.block, { height, width, borderRadius: radius }]} />;
+}
+
+/** The shape of a tile beside a title and a subtitle. */
+export function SkeletonRow({ tileSize }: { tileSize: number }) {
+  return (
+    <Row>
+      <SkeletonBlock width={tileSize} height={tileSize} />
+      <View style={styles.texts}>
+        <SkeletonBlock width="62%" height={14} />
+        <SkeletonBlock width="40%" height={10} />
+      </View>
+    </Row>
+  );
+}
 
 interface SkeletonProps {
   /** The number of blocks, stacked vertically. */
@@ -17,25 +74,17 @@ interface SkeletonProps {
 }
 
 export function Skeleton({ count = 1, height = 90, width = '100%' }: SkeletonProps) {
-  const opacity = useSharedValue(0.9);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true)), [opacity]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[styles.stack, { width }, pulseStyle]}
-    >
+    <SkeletonGroup style={{ width }}>
       {Array.from({ length: count }, (_, index) => (
-        <Animated.View key={index} style={[styles.block, { height }]} />
+        <SkeletonBlock key={index} height={height} radius={radii.card} />
       ))}
-    </Animated.View>
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: spacing.md },
-  block: { borderRadius: radii.card, backgroundColor: colors.raised },
+  group: { gap: spacing.md },
+  block: { backgroundColor: applyAlpha(colors.textSecondary, 0.16) },
+  texts: { flex: 1, gap: spacing.sm },
 });

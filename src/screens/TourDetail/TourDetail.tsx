@@ -38,7 +38,7 @@ interface TourDetailProps {
 export function TourDetail({ tour, legs, tab, onTabChange }: TourDetailProps) {
   const navigation = useNavigation();
   const mapRef = useRef<RouteMapHandle>(null);
-  const layout = useSheetLayout(tab === 'places' ? SHEET_INDEX.half : SHEET_INDEX.expanded);
+  const layout = useSheetLayout(tab);
   const [selection, setSelection] = useState<PlaceSelection | null>(null);
   const livePosition = useLivePosition(tour.id);
   const hasPlaces = legs.length > 1;

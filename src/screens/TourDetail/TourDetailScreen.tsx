@@ -1,7 +1,8 @@
-import { RecordFallback } from '../../components/RecordFallback';
+import { isRecordLoading, RecordFallback } from '../../components/RecordFallback';
 import { useTour, useTourRoute } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { TourDetail } from './TourDetail';
+import { TourSkeleton } from './TourSkeleton';
 
 export function TourDetailScreen({ navigation, route }: ScreenProps<'TourDetail'>) {
   const { tourId, tab = 'places' } = route.params;
@@ -9,7 +10,9 @@ export function TourDetailScreen({ navigation, route }: ScreenProps<'TourDetail'
   const routeQuery = useTourRoute(tourId);
 
   if (!tourQuery.data || !routeQuery.data) {
-    return <RecordFallback title="Tour" recordName="tour" queries={[tourQuery, routeQuery]} />;
+    const queries = [tourQuery, routeQuery];
+    if (isRecordLoading(queries)) return <TourSkeleton tab={tab} />;
+    return <RecordFallback title="Tour" recordName="tour" queries={queries} />;
   }
   return (
     <TourDetail

@@ -4,6 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../../config/theme';
+import type { TourTab } from './TourSheetHeader';
 
 export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 } as const;
 
@@ -39,12 +40,14 @@ function getHeights(containerHeight: number, topInset: number, headerHeight: num
 }
 
 /** Starts from estimates, so that the map can fit the route before anything is measured. */
-export function useSheetLayout(initialIndex: number): SheetLayout {
+export function useSheetLayout(initialTab: TourTab): SheetLayout {
   const insets = useSafeAreaInsets();
   const estimatedHeight = useWindowDimensions().height - insets.bottom - ESTIMATED_FOOTER_HEIGHT;
   const [containerHeight, setContainerHeight] = useState(estimatedHeight);
   const [headerHeight, setHeaderHeight] = useState(ESTIMATED_HEADER_HEIGHT);
-  const [index, setIndex] = useState(initialIndex);
+  const [index, setIndex] = useState<number>(
+    initialTab === 'places' ? SHEET_INDEX.half : SHEET_INDEX.expanded,
+  );
 
   const top = insets.top + TOP_BAR_HEIGHT;
   const heights = useMemo(

@@ -1,8 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { spacing } from '../../config/theme';
 import { useFilteredTours } from '../../hooks/useFilteredTours';
 import { FilterChips } from '../Filter/FilterChips';
@@ -11,6 +10,7 @@ import { SearchBar } from './SearchBar';
 import { TourList } from './TourList';
 import { ToursBar } from './ToursBar';
 import { ToursHeader } from './ToursHeader';
+import { ToursSkeleton } from './ToursSkeleton';
 import { useTourSort } from './useTourSort';
 
 export function ToursScreen() {
@@ -20,13 +20,7 @@ export function ToursScreen() {
   const hasTours = allTours.length > 0;
 
   function renderContent() {
-    if (status === 'pending') {
-      return (
-        <View style={styles.skeleton}>
-          <Skeleton count={5} />
-        </View>
-      );
-    }
+    if (status === 'pending') return <ToursSkeleton />;
     if (status === 'error') {
       return (
         <ScrollView contentContainerStyle={styles.state}>
@@ -41,7 +35,7 @@ export function ToursScreen() {
   return (
     <Screen isScrollable={false}>
       <ToursHeader {...filteredTours} />
-      {hasTours && (
+      {status !== 'pending' && hasTours && (
         <>
           <SearchBar sort={sort} onSortChange={setSort} />
           <FilterChips />
@@ -54,6 +48,5 @@ export function ToursScreen() {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { padding: spacing.gutter },
   state: { flexGrow: 1, paddingBottom: spacing.xxl },
 });
