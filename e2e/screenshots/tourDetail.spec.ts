@@ -88,6 +88,7 @@ test('place detail and edit', async ({ page }) => {
   await openApp(page, { logbook: 'demo' });
   await navigateTo(page, 'PlaceDetail', { placeId: lagoon.id });
   await expect(page.getByRole('heading', { name: lagoon.name })).toBeVisible();
+  await expect(page.getByText(/^Blue ice/)).toBeVisible();
   await captureScreen(page, 'place-detail');
 
   await page.getByText('Copy coordinates').scrollIntoViewIfNeeded();

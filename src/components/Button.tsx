@@ -10,7 +10,8 @@ import { Touchable } from './Touchable';
 
 const VARIANTS = {
   primary: { backgroundColor: colors.primary, color: colors.onAccent },
-  secondary: { backgroundColor: colors.raised, color: colors.text },
+  // Translucent, so that it also stands out on a tinted notice.
+  secondary: { backgroundColor: applyAlpha(colors.textSecondary, 0.15), color: colors.text },
   danger: { backgroundColor: applyAlpha(colors.danger, 0.14), color: colors.danger },
   highlight: { backgroundColor: colors.highlight, color: colors.onAccent },
   text: { backgroundColor: colors.transparent, color: colors.primary },
@@ -40,7 +41,8 @@ export function Button({
   'aria-label': accessibleName = label,
   style,
 }: ButtonProps) {
-  const { backgroundColor, color } = VARIANTS[variant];
+  const { backgroundColor, color } =
+    VARIANTS[isDisabled && variant === 'primary' ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={accessibleName}

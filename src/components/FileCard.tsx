@@ -43,7 +43,7 @@ export function FileCard({
   return (
     <Card variant={variant} style={styles.card}>
       <Row>
-        <IconTile icon={icon} color={colors.highlight} size={44} />
+        <IconTile icon={icon} color={colors.highlight} size={48} />
         <View style={styles.texts}>
           <Text variant="row" numberOfLines={2}>
             {title}
@@ -65,9 +65,9 @@ export function FileCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.lg },
+  card: { gap: spacing.md },
   texts: { flex: 1 },
-  stats: { marginHorizontal: -spacing.md },
+  stats: { marginHorizontal: -10 },
   grid: { rowGap: spacing.sm },
   cell: { width: '50%' },
 });

@@ -51,7 +51,11 @@ export function ListRow({
         {subtitle ? <Text variant="metadata">{subtitle}</Text> : null}
       </View>
       {value !== undefined && (
-        <Text variant="metadata" align="right" style={styles.value}>
+        <Text
+          variant="metadata"
+          align="right"
+          style={[styles.value, onPress && styles.valueBeforeIcon]}
+        >
           {value}
         </Text>
       )}
@@ -84,5 +88,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '40%', marginRight: -spacing.xs },
+  value: { maxWidth: '40%' },
+  valueBeforeIcon: { marginRight: -spacing.xs },
 });

@@ -1,10 +1,14 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { applyAlpha } from '../config/colorMath';
 import { colors, spacing } from '../config/theme';
 import { Footer } from './Footer';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+const FADE_COLORS = [colors.background, applyAlpha(colors.background, 0)] as const;
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** Pinned below the content. */
@@ -20,7 +24,12 @@ export function Screen({ title, footer, isScrollable = true, children, ...header
   const paddingBottom = spacing.xl + (footer ? 0 : insets.bottom);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      {title !== undefined && <ScreenHeader title={title} {...header} />}
+      {title !== undefined && (
+        <View style={styles.header}>
+          <ScreenHeader title={title} {...header} />
+          <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+        </View>
+      )}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -39,6 +48,9 @@ export function Screen({ title, footer, isScrollable = true, children, ...header
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
+  header: { zIndex: 1 },
+  // Lies over the content's top padding, so it shows only on content that has scrolled under it.
+  fade: { height: spacing.sm, marginBottom: -spacing.sm, pointerEvents: 'none' },
   content: {
     flexGrow: 1,
     gap: spacing.md,

@@ -17,7 +17,7 @@ export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void): () => v
       Keyboard.dismiss();
       const isConfirmed = await requestConfirmation({
         title: 'Discard your changes?',
-        message: 'What you changed here hasn’t been saved.',
+        message: 'They haven’t been saved yet.',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
         isDestructive: true,

@@ -23,6 +23,7 @@ export function ColorPicker({ value, onChange, tourColor }: ColorPickerProps) {
   return (
     <QuickPicker<string | null>
       label="Colour"
+      hint={tourColor === undefined ? undefined : 'The first one follows the tour’s colour.'}
       catalogName="colours"
       groups={GROUPS}
       suggestions={tourColor === undefined ? QUICK_COLORS : [null, ...QUICK_COLORS]}

@@ -10,6 +10,7 @@ import { CatalogSheet } from './CatalogSheet';
 
 interface QuickPickerProps<Value extends string | null> {
   label: string;
+  hint?: string;
   /** The plural that names the catalogue: "All colours", "Search colours". */
   catalogName: string;
   groups: CatalogGroup[];
@@ -32,6 +33,7 @@ export function QuickPicker<Value extends string | null>(props: QuickPickerProps
   return (
     <Field
       label={label}
+      hint={props.hint}
       action={{ label: `All ${catalogName}`, onPress: () => setIsSheetOpen(true) }}
     >
       <Row role="radiogroup" aria-label={label} gap={0} style={styles.row}>

@@ -37,7 +37,7 @@ export function GlobalMapScreen({ navigation }: ScreenProps<'GlobalMap'>) {
     [layersQuery.data, tourById],
   );
 
-  const headerTop = insets.top + spacing.md;
+  const headerTop = insets.top + spacing.sm;
   const summaryBottom = insets.bottom + spacing.lg;
   const padding = {
     top: headerTop + sizes.touchTarget,

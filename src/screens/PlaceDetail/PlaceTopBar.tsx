@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { mapColors } from '../../config/mapStyle';
 import { colors, sizes, spacing, typography } from '../../config/theme';
 
 /** The scroll distance over which the bar's background, and later its title, fades in. */
@@ -36,6 +38,8 @@ export function PlaceTopBar({ name, headingTop, scrollOffset, onEdit }: PlaceTop
   );
   return (
     <View style={[styles.bar, { paddingTop }]}>
+      {/* Keeps the status bar legible while the picture scrolls under it. */}
+      <LinearGradient colors={[mapColors.scrim, mapColors.scrimEnd]} style={styles.scrim} />
       <Animated.View aria-hidden style={[styles.background, { paddingTop }, backgroundStyle]}>
         <Animated.View style={titleStyle}>
           <Text variant="heading" align="center" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -61,6 +65,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
+  scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   background: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',

@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MapScrim } from '../../components/map/MapScrim';
 import { MARKER_BOX_SIZE, PlaceMarker } from '../../components/map/PlaceMarker';
 import { applyAlpha } from '../../config/colorMath';
 import { colors } from '../../config/theme';
@@ -82,7 +81,6 @@ export function Surroundings(props: SurroundingsProps) {
   return (
     <View style={[styles.container, { height }]}>
       <Snapshot key={cacheKey} cacheKey={cacheKey} {...props} />
-      <MapScrim />
       <LinearGradient
         colors={FADE_COLORS}
         style={[styles.overlay, { top: height - PADDING.bottom }]}

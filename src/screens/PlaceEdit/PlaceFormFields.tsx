@@ -68,16 +68,16 @@ export function PlaceFormFields(props: PlaceFormFieldsProps) {
       <View onLayout={trackOffset('lat', 'lon')}>
         <CoordinateFields values={values} errors={errors} onChange={setValues} />
       </View>
+      <ColorPicker
+        value={values.color}
+        tourColor={tour.color}
+        onChange={(color) => setValues({ color })}
+      />
       <SymbolPicker
         value={values.symbol}
         color={values.color ?? tour.color}
         suggestions={[PLACE_KIND_INFO[values.kind].icon]}
         onChange={(symbol) => setValues({ symbol })}
-      />
-      <ColorPicker
-        value={values.color}
-        tourColor={tour.color}
-        onChange={(color) => setValues({ color })}
       />
       <View onLayout={trackOffset('notes')}>
         <TextField

@@ -34,7 +34,7 @@ function describeItem({ collection, record, tour }: DeletedItem): {
 
 function ItemTile({ item: { collection, record, tour } }: { item: DeletedItem }) {
   if (collection === 'diary') {
-    return <IconTile icon="notebook-outline" color={tour.color} size={TILE_SIZE} />;
+    return <IconTile icon="book-open-page-variant-outline" color={tour.color} size={TILE_SIZE} />;
   }
   return (
     <SymbolTile

@@ -31,7 +31,7 @@ export function DetailSheet({ isOpen, usualDetail, onStart, onClose }: DetailShe
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title="How closely?"
+      title="How much detail?"
       subtitle="Trails bend more than roads do."
       footer={<Button label="Start recording" icon="record-circle-outline" onPress={handleStart} />}
     >

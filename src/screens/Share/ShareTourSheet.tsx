@@ -108,7 +108,7 @@ function OpenShareSheet({ tourId, mode, onClose }: ShareTourSheetProps & { mode:
         <>
           {/* Pinned, so that the code is never on screen without it. */}
           <SwitchRow
-            icon={isNarrow ? undefined : 'notebook-outline'}
+            icon={isNarrow ? undefined : 'book-open-page-variant-outline'}
             title="Include diary and notes"
             subtitle={isNarrow && mode === 'qr' ? undefined : switchSubtitle}
             isOn={includesDiary}

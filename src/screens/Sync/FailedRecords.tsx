@@ -21,7 +21,7 @@ const ICONS: Record<Collection, IconName> = {
   tours: 'map-outline',
   places: 'map-marker-outline',
   waypoints: 'vector-polyline',
-  diary: 'book-open-variant',
+  diary: 'book-open-page-variant-outline',
 };
 
 function getTitle(record: LogRecord): string {

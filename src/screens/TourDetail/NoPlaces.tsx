@@ -17,7 +17,7 @@ export function NoPlaces({ hasPath }: { hasPath: boolean }) {
         title={hasPath ? 'A path without places' : 'No places yet'}
         message={
           hasPath
-            ? 'Touch and hold the line to mark where you stopped.'
+            ? 'Touch and hold the line to add a stop.'
             : 'Add your first stop, or touch and hold the map where you were.'
         }
       />

@@ -32,7 +32,10 @@ interface PlaceRowProps {
 export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps) {
   const { place, index, placeCount, tourColor, height, isSelected, isDragging, onMove } = props;
   const isNarrow = useIsNarrowWindow();
-  const details = [PLACE_KIND_INFO[place.kind].label, formatVisit(place)].filter(Boolean);
+  // A track's ends are imported as places named after their kinds.
+  const details = [PLACE_KIND_INFO[place.kind].label, formatVisit(place)].filter(
+    (detail) => detail && detail !== place.name,
+  );
   const moveActions = [
     ...(index === 0 ? [] : [MOVE_UP_ACTION]),
     ...(index === placeCount - 1 ? [] : [MOVE_DOWN_ACTION]),
@@ -66,9 +69,11 @@ export const PlaceRow = memo(function PlaceRow(props: PlaceRowProps) {
           <Text variant="row" numberOfLines={1}>
             {place.name}
           </Text>
-          <Text variant="metadata" numberOfLines={1}>
-            {details.join(' · ')}
-          </Text>
+          {details.length > 0 && (
+            <Text variant="metadata" numberOfLines={1}>
+              {details.join(' · ')}
+            </Text>
+          )}
         </View>
         {isSelected && (
           <Row gap={0}>

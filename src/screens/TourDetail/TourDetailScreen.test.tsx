@@ -48,6 +48,12 @@ test('offers a place on the path before the first place and after the last', asy
   expect(screen.getByLabelText('Add a place here, after Bonn')).toBeOnTheScreen();
 });
 
+test('a row does not repeat a kind that is also the name', async () => {
+  await renderTour([{ name: 'Start', kind: 'start' }]);
+
+  expect(await screen.findByTestId('place-row')).toHaveAccessibleName('Start');
+});
+
 test('a tour with only waypoints has a distance and no places', async () => {
   await renderTour([0, 5]);
 

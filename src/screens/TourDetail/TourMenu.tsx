@@ -27,7 +27,7 @@ export function TourMenu({ tour, hasRoute }: { tour: Tour; hasRoute: boolean }) 
       onPress: () => navigation.navigate('TourEdit', { tourId }),
     },
     { title: 'Share by QR', icon: 'qrcode', onPress: () => setOpenSheet('qr') },
-    { title: 'Export as file', icon: 'tray-arrow-up', onPress: () => setOpenSheet('file') },
+    { title: 'Export as file', icon: 'export-variant', onPress: () => setOpenSheet('file') },
     {
       title: 'Export as GPX',
       subtitle: noRouteHint,

@@ -79,7 +79,7 @@ function AddTagSheet({ tags, knownTags, onChange, onClose }: TagsProps & { onClo
         onSubmitEditing={commitText}
       />
       {suggestions.length > 0 && (
-        <Field label="From your other tours" style={styles.field}>
+        <Field label="From your other tours" style={[styles.field, styles.suggestions]}>
           <Row isWrapping gap={spacing.sm}>
             {suggestions.map((tag) => (
               <Chip key={tag} label={tag} icon="plus" onPress={() => commitTags([...tags, tag])} />
@@ -91,4 +91,7 @@ function AddTagSheet({ tags, knownTags, onChange, onClose }: TagsProps & { onClo
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: spacing.xs } });
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  suggestions: { marginTop: spacing.sm },
+});
