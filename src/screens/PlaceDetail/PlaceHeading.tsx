@@ -7,12 +7,17 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getLegibleColor } from '../../config/colorMath';
 import { PLACE_KIND_INFO } from '../../config/symbols';
-import { colors, spacing } from '../../config/theme';
+import { colors, sizes, spacing, typography } from '../../config/theme';
 import type { Place, Tour } from '../../domain/records';
 import { formatPosition } from '../../format/places';
 import type { ScreenProps } from '../../navigation/routes';
 
-const LINK_HIT_SLOP = 13;
+/** None below: when the coordinates wrap, they lie there and win the hit test. */
+const LINK_HIT_SLOP = {
+  top: sizes.touchTarget - typography.metadata.lineHeight,
+  left: spacing.md,
+  right: spacing.md,
+};
 const LONG_NAME_LENGTH = 40;
 
 export function PlaceHeading({ place, tour }: { place: Place; tour: Tour }) {
