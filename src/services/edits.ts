@@ -3,7 +3,7 @@ import { getRecords } from '../db/recordReader';
 import { patchRecords, writeRecords } from '../db/recordWriter';
 import type { RecordPatches } from '../domain/changes';
 import type { Collection } from '../domain/records';
-import { splitLegsChangedSince } from './legs';
+import { splitPathAtRestoredPlace } from './legs';
 
 /** Applies `patches` and returns the patches that undo them, to be passed to this function. */
 export function applyPatches(database: Database, patches: RecordPatches): Promise<RecordPatches> {
@@ -27,6 +27,6 @@ export async function restoreRecord(
   await writeRecords(database, async (transaction) => {
     const [place] = collection === 'places' ? await getRecords(transaction, collection, [id]) : [];
     await patchRecords(transaction, { [collection]: [{ id, deleted: false }] });
-    if (place?.deleted) await splitLegsChangedSince(transaction, place);
+    if (place?.deleted) await splitPathAtRestoredPlace(transaction, place);
   });
 }

@@ -1,92 +1,60 @@
 import { getLineLengthM } from '../geo/distance';
-import type { Place } from '../records';
+import type { Place, Waypoint } from '../records';
 import { getRoutePoints, type Leg } from '../route/route';
-import { findShortestSplits } from './shortestSplits';
-import { getLeadInPenaltyM, getMovePenaltiesM } from './splitPenalties';
+import { movePlacesAlongRecording } from './movePlaces';
 
-/** Limits how far back earlier recordings are split again: waypoints times places. */
-const MAX_EARLIER_PAIR_COUNT = 100_000;
-
-function listIntegers(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
+/** A leg's waypoints of one recording, with any added by hand between them, and the remainder. */
+interface LegPartition {
+  place: Place | null;
+  before: Waypoint[];
+  recorded: Waypoint[];
+  after: Waypoint[];
 }
 
-/** Moves only the places. A split is the number of the tour's waypoints that precede a place. */
-function movePlaces(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] {
-  const path = legs.flatMap((leg) => leg.waypoints);
-  const isRecordedByIndex = path.map((waypoint) => recordedIds.has(waypoint.id));
-  const startSplit = isRecordedByIndex.indexOf(true);
-  const endSplit = isRecordedByIndex.lastIndexOf(true) + 1;
-  if (startSplit < 0) return [...legs];
+function partitionLeg({ place, waypoints }: Leg, recordedIds: ReadonlySet<string>): LegPartition {
+  const isRecordedByIndex = waypoints.map(({ id }) => recordedIds.has(id));
+  const start = isRecordedByIndex.indexOf(true);
+  if (start < 0) return { place, before: waypoints, recorded: [], after: [] };
+  const end = isRecordedByIndex.lastIndexOf(true) + 1;
+  const recorded = waypoints.slice(start, end);
+  return { place, before: waypoints.slice(0, start), recorded, after: waypoints.slice(end) };
+}
 
-  // An earlier day may have taken places that only this recording shows to belong elsewhere.
-  const minSplit = Math.max(0, startSplit - Math.floor(MAX_EARLIER_PAIR_COUNT / legs.length));
-  let waypointCount = 0;
-  const currentSplits = legs.slice(0, -1).map((leg) => (waypointCount += leg.waypoints.length));
-  const splits = [...new Set([...currentSplits, ...listIntegers(minSplit, endSplit)])].sort(
-    (left, right) => left - right,
+/**
+ * Returns the route with the recording contiguous. Its parts before the leg at `firstIndex` go to
+ * the end of that leg; those from the next leg with other waypoints on go to the leg before it.
+ */
+function joinRecording(partitions: LegPartition[], firstIndex: number): Leg[] {
+  const blockedIndex = partitions.findIndex(
+    ({ before }, index) => index > firstIndex && before.length > 0,
   );
-  const gaps = splits.map((split) => ({ from: path[split - 1], to: path[split] }));
-  const range = { gaps, firstIndex: splits.indexOf(minSplit), lastIndex: splits.indexOf(endSplit) };
-
-  function canMove(place: Place, currentSplit: number, split: number): boolean {
-    const isFirstStart = place.kind === 'start' && currentSplit === 0;
-    if (isFirstStart || split < minSplit || split > endSplit) return false;
-    // On a path that it already had, the user has chosen or seen the place's position.
-    return split >= startSplit || path[split]!.recordedAt > place.updatedAt;
-  }
-
-  const places = currentSplits.map((currentSplit, index) => {
-    const leg = legs[index + 1]!;
-    const movePenaltiesM = getMovePenaltiesM(leg, range, splits.indexOf(currentSplit));
-    const leadInPenaltyM = index === 0 ? getLeadInPenaltyM(legs, path[0]!) : 0;
-    const penaltiesM = splits.map((split, gapIndex) => {
-      if (split === currentSplit) return 0;
-      const isAllowed = canMove(leg.place!, currentSplit, split);
-      return isAllowed ? movePenaltiesM[gapIndex]! + leadInPenaltyM : Infinity;
-    });
-    return { position: leg.place!, penaltiesM };
-  });
-
-  const starts = [0, ...findShortestSplits(gaps, places).map((gapIndex) => splits[gapIndex])];
-  return legs.map(({ place }, index) => ({
-    place,
-    waypoints: path.slice(starts[index], starts[index + 1]),
-  }));
-}
-
-/** Returns the route with the recording after all other waypoints, or null if it is there already. */
-function moveRecordingToEnd(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] | null {
-  const lastIndex = legs
-    .map(({ waypoints }) => waypoints.some(({ id }) => !recordedIds.has(id)))
-    .lastIndexOf(true);
-  const earlyWaypoints = legs
-    .slice(0, Math.max(lastIndex, 0))
-    .flatMap(({ waypoints }) => waypoints.filter(({ id }) => recordedIds.has(id)));
-  if (earlyWaypoints.length === 0) return null;
-  return legs.map(({ place, waypoints }, index) => {
-    if (index > lastIndex) return { place, waypoints };
-    const others = waypoints.filter(({ id }) => !recordedIds.has(id));
-    if (index < lastIndex) return { place, waypoints: others };
-    const recorded = waypoints.filter(({ id }) => recordedIds.has(id));
-    return { place, waypoints: [...others, ...earlyWaypoints, ...recorded] };
+  const lastIndex = (blockedIndex < 0 ? partitions.length : blockedIndex) - 1;
+  return partitions.map(({ place, before, after }, index) => {
+    const recorded = partitions
+      .filter((_, source) => Math.min(Math.max(source, firstIndex), lastIndex) === index)
+      .flatMap((partition) => partition.recorded);
+    return { place, waypoints: [...before, ...recorded, ...after] };
   });
 }
 
 /**
  * Returns the route with a recording split at the places that it passed. `recordedIds` are the
- * waypoints of that recording. The places keep their order; within that, each
- * goes where the route is shortest, which for a place beside the path is the closest approach.
+ * waypoints of that recording. A place beside the path goes to its closest approach.
  */
 export function splitRecordedPath(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] {
-  const splitLegs = movePlaces(legs, recordedIds);
-  // A recording that began in an earlier leg either fills that leg in or is the way back along it.
-  const legsInTimeOrder = moveRecordingToEnd(legs, recordedIds);
-  if (!legsInTimeOrder) return splitLegs;
-  const alternative = movePlaces(legsInTimeOrder, recordedIds);
-  // Both are measured from the same origin, or a way back would be shorter as the way to the start.
-  const origin = getRoutePoints(legsInTimeOrder).slice(0, 1);
+  const partitions = legs.map((leg) => partitionLeg(leg, recordedIds));
+  const startIndex = partitions.findIndex(({ recorded }) => recorded.length > 0);
+  if (startIndex < 0) return [...legs];
+  const inPlace = movePlacesAlongRecording(joinRecording(partitions, startIndex), recordedIds);
+  const lastPathIndex = partitions.map(({ before }) => before.length > 0).lastIndexOf(true);
+  if (lastPathIndex <= startIndex) return inPlace;
+
+  // A recording that began before an existing path either fills a leg in or is the way back. Both
+  // routes are measured from one origin, or a way back would be shorter as the way to the start.
+  const appendedLegs = joinRecording(partitions, lastPathIndex);
+  const appended = movePlacesAlongRecording(appendedLegs, recordedIds);
+  const origin = getRoutePoints(appendedLegs).slice(0, 1);
   const getLengthM = (route: Leg[]): number =>
     getLineLengthM([...origin, ...getRoutePoints(route)]);
-  return getLengthM(alternative) < getLengthM(splitLegs) ? alternative : splitLegs;
+  return getLengthM(appended) < getLengthM(inPlace) ? appended : inPlace;
 }

@@ -13,6 +13,8 @@ export const FINE_DETAIL: RecordingDetail = { intervalS: 15, minMoveM: 25 };
 /** Where the next waypoint goes, so that storing it needs no look at the tour's other waypoints. */
 export interface RouteCursor {
   legPlaceId: string | null;
+  /** Differs from `legPlaceId` when the leg ends in the waypoints of a deleted place. */
+  afterPlaceId: string | null;
   nextSeq: number;
   /** The route's point before the next waypoint. */
   previous: LatLon | null;

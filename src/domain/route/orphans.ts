@@ -1,70 +1,81 @@
-import { getGapM } from '../geo/distance';
-import { UNKNOWN_INSTANT, type Place, type Waypoint } from '../records';
+import { getGapM, getLineLengthM } from '../geo/distance';
+import { UNKNOWN_INSTANT, type Waypoint } from '../records';
+import type { Leg } from './route';
 
-/** A path that starts this close to the end of an earlier one continues it. */
-const MAX_CONTINUATION_GAP_M = 5000;
+/** Two fixes in a row lie at most this far apart on a road. */
+const MAX_STEP_M = 3000;
 
-/** A leg while the route is built; one that is orphaned has waypoints and no place. */
-export interface Stretch {
-  place: Place | null;
-  waypoints: Waypoint[];
+/** The waypoints with one `afterPlaceId`, in order. An orphaned one names no live place. */
+type Path = Waypoint[];
+
+function getStartMs(path: Path): number {
+  return Date.parse(path[0]!.recordedAt);
 }
 
-interface TimeSpan {
-  startMs: number;
-  endMs: number;
+/** A path drawn by hand repeats one time, that of the waypoint before it. */
+function isRecorded(path: Path): boolean {
+  const start = path[0]!.recordedAt;
+  return start !== UNKNOWN_INSTANT && (path.length === 1 || start < path.at(-1)!.recordedAt);
 }
 
-function getTimeSpan(waypoints: readonly Waypoint[]): TimeSpan | null {
-  const start = waypoints[0]?.recordedAt ?? UNKNOWN_INSTANT;
-  const end = waypoints.at(-1)?.recordedAt ?? UNKNOWN_INSTANT;
-  const isTimed = start !== UNKNOWN_INSTANT && start <= end;
-  return isTimed ? { startMs: Date.parse(start), endMs: Date.parse(end) } : null;
+/** Whether `next` starts after `path` and near its end, relative to the length of `next`. */
+function isContinuation(path: Path, next: Path): boolean {
+  const end = path.at(-1)!;
+  if (getStartMs(next) === getStartMs(path) || next[0]!.recordedAt < end.recordedAt) return false;
+  const gapM = getGapM(end, next[0]);
+  return gapM <= MAX_STEP_M || gapM <= getLineLengthM(next) / 2;
 }
 
-/** Returns the index of the least value that is not negative, or -1. */
-function findShortestPauseIndex(pausesMs: number[]): number {
-  return pausesMs.indexOf(Math.min(...pausesMs.filter((pauseMs) => pauseMs >= 0)));
+/** Maps each path to the one that continues it. */
+function linkPaths(paths: Path[]): Map<Path, Path> {
+  const timeline = paths.filter(isRecorded).sort((a, b) => getStartMs(a) - getStartMs(b));
+  const nextByPath = new Map<Path, Path>();
+  timeline.forEach((path, index) => {
+    const next = timeline[index + 1];
+    if (next && isContinuation(path, next)) nextByPath.set(path, next);
+  });
+  return nextByPath;
 }
 
-/** Returns the stretches that `orphans` can follow without turning a recording's order around. */
+/** Returns the legs that `orphans` can follow without leaving the sequence of their recording. */
 function findIndexRange(
-  stretches: readonly Stretch[],
-  orphans: readonly Waypoint[],
+  legs: Leg[],
+  orphans: Path,
+  nextByPath: Map<Path, Path>,
 ): { minIndex: number; maxIndex: number } {
-  const lastIndex = stretches.length - 1;
-  const span = getTimeSpan(orphans);
-  if (!span) return { minIndex: 0, maxIndex: lastIndex };
-
-  const spans = stretches.map(({ waypoints }) => getTimeSpan(waypoints));
-  const pausesBeforeMs = spans.map((other) => (other ? span.startMs - other.endMs : -1));
-  // A path drawn by hand repeats the time of the waypoint before it, however far away that is.
-  if (pausesBeforeMs.includes(0)) return { minIndex: 0, maxIndex: lastIndex };
-  const earlierIndex = findShortestPauseIndex(pausesBeforeMs);
-  const laterIndex = findShortestPauseIndex(
-    spans.map((other) => (other ? other.startMs - span.endMs : -1)),
-  );
-  const earlierEnd = stretches[earlierIndex]?.waypoints.at(-1);
-  const isContinuation = earlierEnd && getGapM(earlierEnd, orphans[0]) <= MAX_CONTINUATION_GAP_M;
-  const minIndex = isContinuation ? earlierIndex : 0;
-  return { minIndex, maxIndex: laterIndex > minIndex ? laterIndex - 1 : lastIndex };
+  const previousIndex = legs.findIndex(({ waypoints }) => nextByPath.get(waypoints) === orphans);
+  const minIndex = Math.max(previousIndex, 0);
+  const paths = legs.map((leg) => leg.waypoints);
+  let next = nextByPath.get(orphans);
+  while (next && !paths.includes(next)) next = nextByPath.get(next);
+  const nextIndex = next ? paths.indexOf(next) : -1;
+  return { minIndex, maxIndex: nextIndex > minIndex ? nextIndex - 1 : legs.length - 1 };
 }
 
 /**
- * Returns the index of the stretch after which `orphans` add the least distance. Distance alone
- * cannot tell the way back from the way out, so a recording keeps its order in time.
+ * Returns `legs` with each of `orphanedPaths` as a leg without a place, after the leg where it adds
+ * the least distance. Distance alone cannot tell the way back from the way out, so the parts of one
+ * continuous recording keep their sequence.
  */
-export function findPrecedingStretchIndex(
-  stretches: readonly Stretch[],
-  orphans: readonly Waypoint[],
-): number {
-  const { minIndex, maxIndex } = findIndexRange(stretches, orphans);
-  const addedDistancesM = stretches.map((stretch, index) => {
-    if (index < minIndex || index > maxIndex) return Infinity;
-    const end = stretch.waypoints.at(-1) ?? stretch.place;
-    const nextStart = stretches[index + 1]?.place ?? stretches[index + 1]?.waypoints[0];
-    return getGapM(end, orphans[0]) + getGapM(orphans.at(-1), nextStart) - getGapM(end, nextStart);
-  });
-  // On a tie the later stretch wins, so that a path follows a lone place instead of leading to it.
-  return addedDistancesM.lastIndexOf(Math.min(...addedDistancesM));
+export function insertOrphans(legs: readonly Leg[], orphanedPaths: readonly Path[]): Leg[] {
+  const allLegs = [...legs];
+  if (orphanedPaths.length === 0) return allLegs;
+  const livePaths = legs.map((leg) => leg.waypoints).filter((path) => path.length > 0);
+  const nextByPath = linkPaths([...livePaths, ...orphanedPaths]);
+
+  for (const orphans of [...orphanedPaths].sort((a, b) => getStartMs(a) - getStartMs(b))) {
+    const { minIndex, maxIndex } = findIndexRange(allLegs, orphans, nextByPath);
+    const addedDistancesM = allLegs.map((leg, index) => {
+      if (index < minIndex || index > maxIndex) return Infinity;
+      const end = leg.waypoints.at(-1) ?? leg.place;
+      const nextStart = allLegs[index + 1]?.place ?? allLegs[index + 1]?.waypoints[0];
+      return (
+        getGapM(end, orphans[0]) + getGapM(orphans.at(-1), nextStart) - getGapM(end, nextStart)
+      );
+    });
+    // On a tie the later leg wins, so that a path follows a lone place instead of leading to it.
+    const index = addedDistancesM.lastIndexOf(Math.min(...addedDistancesM));
+    allLegs.splice(index + 1, 0, { place: null, waypoints: orphans });
+  }
+  return allLegs;
 }

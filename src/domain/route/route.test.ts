@@ -105,6 +105,26 @@ describe('buildRoute with a recording whose places are missing', () => {
     expect(getHundredths(buildRoute(places, waypoints))).toEqual([0, 10, 20, 50, 60, 70]);
   });
 
+  test('places an earlier path by distance when a later one does not continue it', () => {
+    const places = buildPlaces('tour', onEquator(0, 0.1));
+    const waypoints = [
+      ...buildTimedLeg(places[0].id, [1, 12], [4, 13]),
+      ...buildTimedLeg('missing', [5, 10], [9, 11]),
+    ];
+
+    expect(getHundredths(buildRoute(places, waypoints))).toEqual([0, 1, 4, 5, 9, 10]);
+  });
+
+  test('keeps a long way back last, although it was recorded from some kilometres on', () => {
+    const places = buildPlaces('tour', onEquator(0));
+    const waypoints = [
+      ...buildTimedLeg(places[0].id, [2, 10], [49, 11]),
+      ...buildTimedLeg('missing', [43, 12], [1, 13]),
+    ];
+
+    expect(getHundredths(buildRoute(places, waypoints))).toEqual([0, 2, 49, 43, 1]);
+  });
+
   test('places a path drawn by hand by distance, whatever time it repeats', () => {
     const places = buildPlaces('tour', onEquator(0, 0.3, 0.6));
     const waypoints = [

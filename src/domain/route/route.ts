@@ -1,6 +1,6 @@
 import { getGapM, getLineLengthM } from '../geo/distance';
 import type { Place, Waypoint } from '../records';
-import { findPrecedingStretchIndex, type Stretch } from './orphans';
+import { insertOrphans } from './orphans';
 
 /** A place and the waypoints that follow it. Only the first leg of a route has no place. */
 export interface Leg {
@@ -20,10 +20,6 @@ function compareWaypoints(left: Waypoint, right: Waypoint): number {
   return left.seq - right.seq || compareStrings(left.id, right.id);
 }
 
-function compareRecordingTimes(left: Waypoint, right: Waypoint): number {
-  return compareStrings(left.recordedAt, right.recordedAt) || compareStrings(left.id, right.id);
-}
-
 function groupWaypointsByPlaceId(waypoints: readonly Waypoint[]): Map<string | null, Waypoint[]> {
   const groups = new Map<string | null, Waypoint[]>();
   for (const waypoint of waypoints) {
@@ -37,29 +33,24 @@ function groupWaypointsByPlaceId(waypoints: readonly Waypoint[]): Map<string | n
 
 /**
  * Orders a tour's live places and waypoints into legs. Waypoints whose `afterPlaceId` names none of
- * `places` join, unchanged, the leg after which they add the least distance.
+ * `places` join, unchanged, the leg that `insertOrphans` puts before them.
  */
 export function buildRoute(places: readonly Place[], waypoints: readonly Waypoint[]): Leg[] {
   const groups = groupWaypointsByPlaceId(waypoints);
-  const stretches: Stretch[] = [null, ...[...places].sort(comparePlaces)].map((place) => ({
+  const liveLegs = [null, ...[...places].sort(comparePlaces)].map((place) => ({
     place,
     waypoints: groups.get(place?.id ?? null) ?? [],
   }));
 
   const placeIds = new Set(places.map((place) => place.id));
-  const orphanGroups = [...groups]
-    .flatMap(([placeId, group]) => (placeId === null || placeIds.has(placeId) ? [] : [group]))
-    .sort((left, right) => compareRecordingTimes(left[0]!, right[0]!));
-  for (const orphans of orphanGroups) {
-    const index = findPrecedingStretchIndex(stretches, orphans);
-    stretches.splice(index + 1, 0, { place: null, waypoints: orphans });
-  }
+  const missingPlaceIds = [...groups.keys()].filter((id) => id !== null && !placeIds.has(id));
+  const orphanedPaths = missingPlaceIds.sort().map((placeId) => groups.get(placeId)!);
 
   const legs: Leg[] = [];
-  for (const stretch of stretches) {
+  for (const leg of insertOrphans(liveLegs, orphanedPaths)) {
     const previousLeg = legs.at(-1);
-    if (stretch.place || !previousLeg) legs.push(stretch);
-    else previousLeg.waypoints = previousLeg.waypoints.concat(stretch.waypoints);
+    if (leg.place || !previousLeg) legs.push(leg);
+    else previousLeg.waypoints = previousLeg.waypoints.concat(leg.waypoints);
   }
   return legs;
 }

@@ -13,7 +13,6 @@ import {
 import type { Recording, RouteCursor } from '../../domain/recording/recording';
 import type { Place, Waypoint } from '../../domain/records';
 import { locateWaypoint, type Leg } from '../../domain/route/route';
-import { moveWaypointsToLeg } from '../legs';
 import { createWaypoint, type PathPoint } from '../waypoints';
 
 export function toPathPoint(id: string, { lat, lon, timestampMs }: Fix): PathPoint {
@@ -25,13 +24,12 @@ function getRouteVersion(places: Place[], lastWaypoint: Waypoint | undefined): s
   return [...places, lastWaypoint].map((record) => record?.updatedAt).join();
 }
 
-/** The leg takes over any waypoints of a deleted place, which the new ones must follow. */
-async function openLeg(transaction: Transaction, { place, waypoints }: Leg): Promise<RouteCursor> {
-  const legPlaceId = place?.id ?? null;
-  const last = (await moveWaypointsToLeg(transaction, waypoints, legPlaceId)).at(-1);
+function createCursor({ place, waypoints }: Leg): RouteCursor {
+  const last = waypoints.at(-1);
   const previous = last ?? place;
   return {
-    legPlaceId,
+    legPlaceId: place?.id ?? null,
+    afterPlaceId: last ? last.afterPlaceId : (place?.id ?? null),
     nextSeq: last ? last.seq + 1 : 0,
     previous: previous && { lat: previous.lat, lon: previous.lon },
   };
@@ -55,7 +53,7 @@ async function findCursor(
   if (!cursor || recording.routeVersion !== getRouteVersion(places, last)) {
     const legs = await getRoute(transaction, tourId);
     const legIndex = locateWaypoint(legs, lastWaypointId)?.legIndex ?? findStartLegIndex(legs, fix);
-    cursor = await openLeg(transaction, legs[legIndex]!);
+    cursor = createCursor(legs[legIndex]!);
   }
   if (!last) return cursor;
 
@@ -65,7 +63,7 @@ async function findCursor(
     findReachedPlace(laterPlaces, last, fix);
   if (!nextPlace) return cursor;
   const legs = await getRoute(transaction, tourId);
-  return openLeg(transaction, legs[places.indexOf(nextPlace) + 1]!);
+  return createCursor(legs[places.indexOf(nextPlace) + 1]!);
 }
 
 /** Stores `fix` as the newest waypoint, in the leg being travelled, and returns the new state. */
@@ -78,7 +76,7 @@ export async function appendFix(
   const { tourId } = recording;
   const places = await getTourPlaces(transaction, tourId);
   const cursor = await findCursor(transaction, recording, places, fix);
-  const { legPlaceId: afterPlaceId, nextSeq: seq } = cursor;
+  const { afterPlaceId, nextSeq: seq } = cursor;
   const waypoint = createWaypoint(toPathPoint(waypointId, fix), { tourId, afterPlaceId, seq });
   const [nextPlace] = getLaterPlaces(places, cursor);
 

@@ -3,8 +3,9 @@ import { listStoredFixes } from '../../db/recording';
 import { getRoute } from '../../db/recordReader';
 import { refreshTour } from '../../db/tourSummaries';
 import { getFinalFix } from '../../domain/recording/fixFilter';
+import { splitRecordedPath } from '../../domain/recording/pathSplit';
 import type { Recording } from '../../domain/recording/recording';
-import { storePathSplit } from '../legs';
+import { storeLegs } from '../legs';
 import { appendFix } from './appendFix';
 
 /** Ends the path at the latest fix, splits it at the places that it passed, and derives the line. */
@@ -17,6 +18,8 @@ export async function finishPath(
   if (finalFix) await appendFix(transaction, recording, finalFix, createId());
 
   const recordedIds = new Set((await listStoredFixes(transaction)).map((fix) => fix.waypointId));
-  await storePathSplit(transaction, await getRoute(transaction, recording.tourId), recordedIds);
+  const storedLegs = await getRoute(transaction, recording.tourId);
+  const legs = splitRecordedPath(storedLegs, recordedIds);
+  await storeLegs(transaction, recording.tourId, legs);
   await refreshTour(transaction, recording.tourId);
 }

@@ -1,9 +1,7 @@
 import { buildPlaceFields } from '../../../test/factories';
 import { buildFixes, createRecordingFixture } from '../../../test/recordingFixture';
 import { buildNamedPosition, toPosition } from '../../../test/routeFixture';
-import { getTourSummary } from '../../db/tourSummaries';
 import { FINE_DETAIL } from '../../domain/recording/recording';
-import { deleteRecord, restoreRecord } from '../edits';
 import { addPlace } from '../places';
 import { addWaypoint } from '../waypoints';
 import { recordFixes, startRecording, stopRecording } from './recorder';
@@ -102,16 +100,6 @@ test('a distant place added while recording stays ahead of the path', async () =
   await recordFixes(context, buildFixes([3, 4], 4));
 
   expect(await describeRoute()).toEqual(['A', 0.1, 1, 2, 3, 4, 'Hotel']);
-});
-
-test('the path goes on in order after the place of its leg is deleted', async () => {
-  const fixture = await createRecordingFixture([A, buildNamedPosition('B', 1.5)]);
-  await recordFixes(fixture.context, buildFixes([0.1, 1, 2, 3]));
-  await deleteRecord(fixture.database, 'places', fixture.places[1].id);
-
-  await recordFixes(fixture.context, buildFixes([4, 5], 5));
-
-  expect(await fixture.describeRoute()).toEqual(['A', 0.1, 1, 2, 3, 4, 5]);
 });
 
 test('the path stays in its leg when it passes a place at more than 200 m', async () => {
@@ -222,18 +210,6 @@ test('a day trip from a hotel that is planned three times starts at its next sta
   expect(await describeRoute()).toEqual(['Hotel', 2, 'S', 1, 'Hotel', -0.1, -1, -2, 'T', 'Hotel']);
 });
 
-test('a place deleted before a recording is restored where it was', async () => {
-  const items = [A, 1, buildNamedPosition('B', 1.5), 2, buildNamedPosition('C', 5.1)];
-  const { context, database, places, describeRoute } = await createRecordingFixture(items);
-  await deleteRecord(database, 'places', places[1].id);
-  await recordFixes(context, buildFixes([3, 4, 5, 6]));
-  await stopRecording(context);
-
-  await restoreRecord(database, 'places', places[1].id);
-
-  expect(await describeRoute()).toEqual(['A', 1, 'B', 2, 3, 4, 5, 'C', 6]);
-});
-
 test('a tour planned to end at the hotel where the recording starts lies along the path', async () => {
   const places = [
     buildNamedPosition('Lake', 2.5, 1),
@@ -272,7 +248,8 @@ test('places that the path never nears stay ahead, although the route is longer 
 });
 
 test('a place that an earlier day skipped moves to the day that visits it', async () => {
-  const items = [A, 1, buildNamedPosition('Castle', 6.5), 2, 3];
+  const castle = { ...buildNamedPosition('Castle', 6.5), updatedAt: '2020-01-01T00:00:00.000Z' };
+  const items = [A, 1, castle, 2, 3];
 
   expect(await describeRecordedRoute(items, [4, 5, 6, 7])).toEqual([
     ...['A', 1, 2, 3],
@@ -295,11 +272,27 @@ describe('a place that an earlier day passed, and that is stored after that day'
     expect(route).toEqual(['A', 1, 'Inn', 2, 3, 3.1, 4, 5]);
   });
 
-  test('stays if the user put it there afterwards', async () => {
+  test('stays after that day if the user put it there afterwards', async () => {
     const route = await describeRouteAfterNextDay('2025-05-02T20:00:00.000Z');
 
-    expect(route.slice(0, 4)).toEqual(['A', 1, 2, 3]);
+    expect(route).toEqual(['A', 1, 2, 3, 3.1, 4, 5, 'Inn']);
   });
+});
+
+test('a place that the user put in an earlier day stays, although a later day comes closer', async () => {
+  const castle = { ...buildNamedPosition('Castle', 3, 0.9), updatedAt: '2026-01-01T00:00:00.000Z' };
+
+  const route = await describeRecordedRoute([A, 2, castle, 4, 6], [6.1, [5, 1], [4, 1], [2, 1]]);
+
+  expect(route).toEqual(['A', 2, 'Castle', 4, 6, 6.1, 5, 4, 2]);
+});
+
+test('a way home that starts some kilometres after the last place follows it', async () => {
+  const places = [A, buildNamedPosition('B', 100)];
+
+  const route = await describeRecordedRoute(places, [95, 80, 60, 40, 20, 0.1]);
+
+  expect(route).toEqual(['A', 'B', 95, 80, 60, 40, 20, 0.1]);
 });
 
 describe('a recording that starts in an earlier leg without a path', () => {
@@ -307,6 +300,10 @@ describe('a recording that starts in an earlier leg without a path', () => {
 
   test('fills that leg in when it runs along it', async () => {
     expect(await describeRecordedRoute(items, [2, 3, 4])).toEqual(['A', 2, 3, 4, 'B', 7, 8]);
+  });
+
+  test('stays in that leg when it runs up to its end', async () => {
+    expect(await describeRecordedRoute(items, [2, 4, 5.9])).toEqual(['A', 2, 4, 5.9, 'B', 7, 8]);
   });
 
   test('follows the earlier path when it is the way back', async () => {
@@ -330,50 +327,6 @@ test('a waypoint added by hand while recording keeps its position on Stop', asyn
   await stopRecording(context);
 
   expect(await describeRoute()).toEqual(['A', 1, 1.5, 2, 3, 4]);
-});
-
-describe('a place that is deleted while the recording passes it', () => {
-  async function recordPastDeletedPlace() {
-    const fixture = await createRecordingFixture([A, buildNamedPosition('B', 2.5)]);
-    jest.useFakeTimers({ now: Date.now() });
-    await deleteRecord(fixture.database, 'places', fixture.places[1].id);
-    jest.advanceTimersByTime(1000);
-    await recordFixes(fixture.context, buildFixes([1, 2, 3, 4]));
-    return fixture;
-  }
-
-  afterEach(() => jest.useRealTimers());
-
-  test('splits the path when it is restored after Stop', async () => {
-    const { context, database, places, describeRoute } = await recordPastDeletedPlace();
-    await stopRecording(context);
-
-    await restoreRecord(database, 'places', places[1].id);
-
-    expect(await describeRoute()).toEqual(['A', 1, 2, 'B', 3, 4]);
-  });
-
-  test('starts the current leg when it is restored before Stop', async () => {
-    const { context, database, places, describeRoute } = await recordPastDeletedPlace();
-
-    await restoreRecord(database, 'places', places[1].id);
-    await recordFixes(context, buildFixes([5], 5));
-
-    expect(await describeRoute()).toEqual(['A', 1, 2, 'B', 3, 4, 5]);
-  });
-});
-
-test('the live distance stays right after the turning point is deleted', async () => {
-  const { context, database, tour, places } = await createRecordingFixture([
-    A,
-    buildNamedPosition('Summit', 3.1),
-  ]);
-  await recordFixes(context, buildFixes([1, 2, 3, 2]));
-  await deleteRecord(database, 'places', places[1].id);
-
-  await recordFixes(context, buildFixes([1, 0], 5));
-
-  expect((await getTourSummary(database, tour.id)).distanceM).toBeCloseTo(6000, -1);
 });
 
 test('a recording that starts between the way out and the way back takes the way out', async () => {

@@ -1,6 +1,7 @@
 import type { Transaction } from '../../db/database';
 import { addFixes, getRecording, listFixesAfter, saveRecording } from '../../db/recording';
 import { getLiveRecord } from '../../db/recordReader';
+import { refreshTour } from '../../db/tourSummaries';
 import type { Fix } from '../../domain/recording/fix';
 import {
   createFilterState,
@@ -45,6 +46,12 @@ export async function storeFixes(
       )
     : filterFixes(filter, laterFixes, detail);
 
-  for (const fix of accepted) recording = await appendFix(transaction, recording, fix, createId());
+  let hasExtendedOrphans = false;
+  for (const fix of accepted) {
+    recording = await appendFix(transaction, recording, fix, createId());
+    hasExtendedOrphans ||= recording.cursor?.afterPlaceId !== recording.cursor?.legPlaceId;
+  }
+  // A deleted place's leg can move in the route as it grows, so its distance is not incremental.
+  if (hasExtendedOrphans) await refreshTour(transaction, recording.tourId);
   await saveRecording(transaction, { ...recording, filter: state });
 }
