@@ -138,3 +138,22 @@ test.each([
     message: expect.stringContaining(cause),
   });
 });
+
+describe('a file of many chunks', () => {
+  const diary = Array.from({ length: 100 }, () => ({
+    ...records.diary[0],
+    id: randomUUID(),
+    text: '京都🚲'.repeat(1000),
+  }));
+  const longText = JSON.stringify({ ...file, diary });
+
+  test.each(['utf8', 'utf16le'] as const)('keeps every character in %s', async (encoding) => {
+    const parsed = await parseBytes(Buffer.from(`\uFEFF${longText}`, encoding));
+
+    expect(parsed.diary).toEqual(diary);
+  });
+
+  test('is refused as incomplete if it is truncated', async () => {
+    await expect(parseText(longText.slice(0, -500))).rejects.toThrow('ends in the middle');
+  });
+});

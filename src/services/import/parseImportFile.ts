@@ -1,6 +1,6 @@
 import { MAX_FILE_BYTES } from '../../domain/exportFormat';
 import type { ExportFile } from '../../domain/records';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import { getPhaseOptions } from '../progress';
 import { parseGpxFile, type GpxFile, type ParseOptions } from './gpx/parseGpxFile';
 import { isXml } from './gpx/xmlEncoding';
 import { ImportError } from './ImportError';
@@ -8,6 +8,8 @@ import { parseExportFile } from './parseExportFile';
 import { readJson } from './readJson';
 
 const BYTES_PER_MB = 1_000_000;
+/** The share of the progress that precedes validation. */
+const READ_SHARE = 0.25;
 
 export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes <= MAX_FILE_BYTES) return;
@@ -28,8 +30,6 @@ export async function parseImportFile(
 ): Promise<ExportFile | GpxFile> {
   checkFileSize(bytes.length);
   if (isXml(bytes)) return parseGpxFile(bytes, options);
-  const json = readJson(bytes);
-  // Parsing is the one step that cannot be divided, so nothing is added to it.
-  await yieldToEventLoop();
-  return parseExportFile(json, options);
+  const json = await readJson(bytes, getPhaseOptions(options, 0, READ_SHARE));
+  return parseExportFile(json, getPhaseOptions(options, READ_SHARE, 1));
 }

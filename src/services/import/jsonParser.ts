@@ -1,0 +1,62 @@
+/**
+ * The comma between two objects of an array. In valid JSON this text cannot be part of a string,
+ * since no letter follows a closing quote.
+ */
+const ITEM_BOUNDARY = /\}\s*,\s*(?=\{\s*"[a-z])/i;
+const PLACEHOLDER_KEY = 'wendlogParsedItemsIndex';
+
+interface JsonParser {
+  write(chunk: string): void;
+  /** Throws a SyntaxError if the chunks together are not valid JSON. */
+  end(): unknown;
+  /** The text so far, without the items that are already parsed. */
+  getOutline(): string;
+}
+
+/**
+ * Parses a document one chunk at a time, and so never holds its whole text. The items between two
+ * boundaries are parsed at once, and a placeholder takes their position in the outline, which is
+ * parsed last. Only the top-level arrays named by `arrayKeys` get their items back, so the caller
+ * must not use any other array of objects.
+ */
+export function createJsonParser(arrayKeys: readonly string[]): JsonParser {
+  const parsedItems: unknown[][] = [];
+  let outline = '';
+  let pendingText = '';
+
+  function replaceItems(text: string): string {
+    try {
+      parsedItems.push(JSON.parse(`[${text}]`));
+      return `{"${PLACEHOLDER_KEY}":${parsedItems.length - 1}}`;
+    } catch {
+      // The text starts or ends an array, or is damaged. Parsing the outline tells which.
+      return text;
+    }
+  }
+
+  function restoreItems(item: { [PLACEHOLDER_KEY]?: number } | null): unknown[] {
+    return parsedItems[item?.[PLACEHOLDER_KEY] ?? -1] ?? [item];
+  }
+
+  const getOutline = (): string => outline + pendingText;
+
+  return {
+    getOutline,
+    write(chunk) {
+      const boundary = ITEM_BOUNDARY.exec(chunk);
+      if (!boundary) {
+        pendingText += chunk;
+        return;
+      }
+      outline += `${replaceItems(pendingText + chunk.slice(0, boundary.index + 1))},`;
+      pendingText = chunk.slice(boundary.index + boundary[0].length);
+    },
+    end() {
+      const document = JSON.parse(getOutline());
+      for (const key of arrayKeys) {
+        if (Array.isArray(document?.[key])) document[key] = document[key].flatMap(restoreItems);
+      }
+      return document;
+    },
+  };
+}
