@@ -24,9 +24,25 @@ function findNearestLegIndex(legs: readonly Leg[], position: LatLon, minIndex: n
   return nextIndex >= 0 ? nextIndex : isNearest.lastIndexOf(true);
 }
 
+/**
+ * Returns the leg of the last of the places that directly follow the leg at `legIndex` and lie near
+ * `position`, such as a hotel some way from the car park. Returns -1 if there is none.
+ */
+function findOvernightLegIndex(legs: readonly Leg[], legIndex: number, position: LatLon): number {
+  let index = legIndex;
+  while (legs[index + 1] && getDistanceM(legs[index + 1]!.place!, position) <= NEARBY_RADIUS_M) {
+    index += 1;
+  }
+  return index > legIndex ? index : -1;
+}
+
 /** Returns the index of the leg in which a recording starts whose first fix is at `position`. */
 export function findStartLegIndex(legs: readonly Leg[], position: LatLon): number {
   const lastRecordedIndex = legs.map((leg) => leg.waypoints.length > 0).lastIndexOf(true);
+  const overnightIndex =
+    lastRecordedIndex < 0 ? -1 : findOvernightLegIndex(legs, lastRecordedIndex, position);
+  if (overnightIndex >= 0) return overnightIndex;
+
   const index = findNearestLegIndex(legs, position, Math.max(lastRecordedIndex, 0));
   const { waypoints } = legs[index]!;
   if (index >= lastRecordedIndex || waypoints.length === 0) return index;
@@ -54,14 +70,15 @@ export function findReachedPlace(
   );
 }
 
-/** Returns the last of `laterPlaces` that was added, since `knownPlaceIds`, near `position`. */
+/** Returns the last of `laterPlaces` that was added, since `knownPlaceIds`, near the step. */
 export function findAddedPlace(
   laterPlaces: readonly Place[],
   knownPlaceIds: readonly string[],
-  position: LatLon,
+  from: LatLon,
+  to: LatLon,
 ): Place | undefined {
   return laterPlaces
     .filter((place) => !knownPlaceIds.includes(place.id))
-    .filter((place) => getDistanceM(place, position) <= NEARBY_RADIUS_M)
+    .filter((place) => getSegmentApproach(place, from, to).distanceM <= NEARBY_RADIUS_M)
     .at(-1);
 }

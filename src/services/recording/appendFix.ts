@@ -59,7 +59,7 @@ async function findCursor(
 
   const laterPlaces = getLaterPlaces(places, cursor);
   const nextPlace =
-    findAddedPlace(laterPlaces, recording.placeIds, last) ??
+    findAddedPlace(laterPlaces, recording.placeIds, last, fix) ??
     findReachedPlace(laterPlaces, last, fix);
   if (!nextPlace) return cursor;
   const legs = await getRoute(transaction, tourId);

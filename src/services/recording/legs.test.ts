@@ -91,6 +91,30 @@ test('a place added while recording starts a new leg', async () => {
   expect(await describeRoute()).toEqual(['A', 0.1, 1, 2, 'Lunch', 3, 4]);
 });
 
+test('a place added between two fixes far apart starts a new leg', async () => {
+  const { context, database, tour, describeRoute } = await createRecordingFixture([A]);
+  await recordFixes(context, buildFixes([0.1, 2, 4]));
+  const fields = buildPlaceFields({ name: 'Lunch', ...toPosition(5.5, 0.4) });
+  await addPlace(database, { id: 'lunch', tourId: tour.id }, fields);
+
+  await recordFixes(context, buildFixes([6, 8], 4));
+
+  expect(await describeRoute()).toEqual(['A', 0.1, 2, 4, 'Lunch', 6, 8]);
+});
+
+test('a second day starts after a hotel that lies some way from the road', async () => {
+  const { context, describeRoute } = await createRecordingFixture([
+    A,
+    2,
+    4,
+    buildNamedPosition('Hotel', 4, 0.5),
+  ]);
+
+  await recordFixes(context, buildFixes([4.1, 6, 8]));
+
+  expect(await describeRoute()).toEqual(['A', 2, 4, 'Hotel', 4.1, 6, 8]);
+});
+
 test('a distant place added while recording stays ahead of the path', async () => {
   const { context, database, tour, describeRoute } = await createRecordingFixture([A]);
   await recordFixes(context, buildFixes([0.1, 1, 2]));
