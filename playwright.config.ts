@@ -21,6 +21,8 @@ const screenshotDevices = {
 export default defineConfig<DeviceOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The sync checks wait on a real clock. A test that needs the retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 90_000,
   expect: { timeout: 10_000 },

@@ -10,10 +10,9 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { PLACE_KIND_INFO } from '../../config/symbols';
-import { getBounds } from '../../domain/geo/bounds';
 import { roundPosition, type LatLon } from '../../domain/geo/coordinates';
 import { ROUTE_CLUSTER_RADIUS } from '../../domain/map/clusters';
-import { fitBounds } from '../../domain/map/fit';
+import { fitLine } from '../../domain/map/fit';
 import {
   isPositionVisible,
   type MapFrame,
@@ -64,7 +63,7 @@ export function RouteMap({ ref, tour, legs, padding = NO_PADDING, ...props }: Ro
   const drawnLine = useMemo(() => getDrawnLine(getRoutePoints(legs)), [legs]);
   const camera = useMapCamera(
     padding,
-    useCallback((frame: MapFrame) => fitBounds(getBounds(drawnLine), frame), [drawnLine]),
+    useCallback((frame: MapFrame) => fitLine(drawnLine, frame), [drawnLine]),
   );
   const { viewport } = camera;
   const lines = useRouteLines(tour, drawnLine, viewport);

@@ -1,5 +1,5 @@
 import { FRAME } from '../../../test/mapWindow';
-import { fitAllBounds, fitBounds, fitWidth } from './fit';
+import { fitAllBounds, fitBounds, fitLine, fitWidth } from './fit';
 import { getMetersPerPoint, isPositionVisible, toScreenPoint } from './viewport';
 
 const ALPS = { south: 45, west: 6, north: 48, east: 13 };
@@ -25,6 +25,20 @@ test('fitBounds shows the surroundings of a single point', () => {
 test('fitBounds returns a valid zoom when the padding covers the whole map', () => {
   const frame = { ...FRAME, padding: { top: 500, bottom: 500 } };
   expect(fitBounds(ALPS, frame).zoom).toBe(2);
+});
+
+test('fitLine centers a line that fits', () => {
+  const line = [
+    { lat: ALPS.south, lon: ALPS.west },
+    { lat: ALPS.north, lon: ALPS.east },
+  ];
+  expect(fitLine(line, FRAME)).toEqual(fitBounds(ALPS, FRAME));
+});
+
+test('fitLine shows the end of a line that is wider than the screen', () => {
+  const auckland = { lat: -36.8, lon: 174.8 };
+  const camera = fitLine([{ lat: 52.5, lon: 13.4 }, auckland], FRAME);
+  expect(isPositionVisible({ ...FRAME, camera }, auckland, 24)).toBe(true);
 });
 
 test('fitAllBounds takes the short way over 180° longitude', () => {

@@ -1,4 +1,4 @@
-import { extendBounds, type Bounds } from '../geo/bounds';
+import { extendBounds, getBounds, type Bounds } from '../geo/bounds';
 import { wrapLongitude, type LatLon } from '../geo/coordinates';
 import { projectPoint, unprojectPoint } from '../geo/mercator';
 import { splitIntoRegions } from './regions';
@@ -9,6 +9,7 @@ import {
   MIN_ZOOM,
   TILE_SIZE,
   toPosition,
+  toScreenPoint,
   type Camera,
   type MapFrame,
   type Viewport,
@@ -45,6 +46,24 @@ export function fitBounds(bounds: Bounds | null, { size, padding }: MapFrame): C
     center: { lat, lon: wrapLongitude(lon) },
     zoom: clampZoom(Math.min(zoom, MAX_FIT_ZOOM)),
   };
+}
+
+/** Fits `line`. One that exceeds the screen even at `MIN_ZOOM` is shown up to its end. */
+export function fitLine(line: readonly LatLon[], frame: MapFrame): Camera {
+  const viewport = { ...frame, camera: fitBounds(getBounds(line), frame) };
+  const end = line.at(-1);
+  if (!end || viewport.camera.zoom > MIN_ZOOM) return viewport.camera;
+
+  const { size, padding } = frame;
+  const center = getScreenCenter(frame);
+  const { x, y } = toScreenPoint(viewport, end);
+  const getOverflow = (offset: number, length: number): number =>
+    Math.sign(offset) * Math.max(0, Math.abs(offset) - getUsableLength(length) / 2);
+  const shiftedCenter = {
+    x: center.x + getOverflow(x - center.x, size.width),
+    y: center.y + getOverflow(y - center.y, size.height - padding.top - padding.bottom),
+  };
+  return { center: toPosition(viewport, shiftedCenter), zoom: MIN_ZOOM };
 }
 
 /**
