@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Fix } from '../src/domain/recording/fix';
-import { startRecording } from '../src/services/recording/recorder';
+import { recordFixes, startRecording, stopRecording } from '../src/services/recording/recorder';
 import { createFakeLocation } from './fakes/location';
 import { createRouteFixture, toPosition } from './routeFixture';
 
@@ -23,4 +23,15 @@ export async function createRecordingFixture(items: Parameters<typeof createRout
   const context = { database: fixture.database, location, createId: randomUUID };
   await startRecording(context, fixture.tour, DETAIL);
   return { ...fixture, location, context };
+}
+
+/** Records `steps` into a tour of `items`, stops, and describes the stored route. */
+export async function describeRecordedRoute(
+  items: Parameters<typeof createRouteFixture>[0],
+  steps: Parameters<typeof buildFixes>[0],
+): Promise<(string | number)[]> {
+  const { context, describeRoute } = await createRecordingFixture(items);
+  await recordFixes(context, buildFixes(steps));
+  await stopRecording(context);
+  return describeRoute();
 }

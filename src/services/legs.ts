@@ -8,7 +8,7 @@ import type { Place, Waypoint } from '../domain/records';
 import { assignToLeg, type Leg } from '../domain/route/route';
 
 /** Stores `waypoints`, in this order, as the leg of `placeId`. */
-export async function moveWaypointsToLeg(
+async function moveWaypointsToLeg(
   transaction: Transaction,
   waypoints: readonly Waypoint[],
   placeId: string | null,
@@ -20,28 +20,40 @@ export async function moveWaypointsToLeg(
 }
 
 /**
- * Groups the waypoints of `leg` by the `afterPlaceId` to store them with. A deleted place whose
- * order lies between this leg's place and `nextLeg`'s keeps its waypoints, so that it can be
- * restored to where it was. `placeIds` are in order, and include the deleted places.
+ * Returns the deleted places whose order lies between the places of `leg` and `nextLeg`. `placeIds`
+ * are the tour's, in order, with the deleted ones.
  */
-function groupByAfterPlaceId(
+export function listPlaceIdsBetween(placeIds: string[], leg: Leg, nextLeg?: Leg): string[] {
+  const startIndex = leg.place ? placeIds.indexOf(leg.place.id) + 1 : 0;
+  return placeIds.slice(
+    startIndex,
+    nextLeg?.place ? placeIds.indexOf(nextLeg.place.id) : undefined,
+  );
+}
+
+/**
+ * Stores the waypoints of `leg` that differ. A deleted place between `leg` and `nextLeg` keeps its
+ * own, so that it can be restored to where it was.
+ */
+export async function storeLeg(
+  transaction: Transaction,
   leg: Leg,
   nextLeg: Leg | undefined,
   placeIds: string[],
-): Map<string | null, Waypoint[]> {
-  const start = leg.place ? placeIds.indexOf(leg.place.id) + 1 : 0;
-  const end = nextLeg?.place ? placeIds.indexOf(nextLeg.place.id) : placeIds.length;
-  const ownerIds = [leg.place?.id ?? null, ...placeIds.slice(start, end)];
-  const groups = new Map(ownerIds.map((id): [string | null, Waypoint[]] => [id, []]));
+): Promise<void> {
+  const ownerIds = [leg.place?.id ?? null, ...listPlaceIdsBetween(placeIds, leg, nextLeg)];
+  const waypointsByOwner = ownerIds.map((): Waypoint[] => []);
   let ownerIndex = 0;
   for (const waypoint of leg.waypoints) {
     ownerIndex = Math.max(ownerIndex, ownerIds.indexOf(waypoint.afterPlaceId));
-    groups.get(ownerIds[ownerIndex] ?? null)!.push(waypoint);
+    waypointsByOwner[ownerIndex]!.push(waypoint);
   }
-  return groups;
+  for (const [index, ownerId] of ownerIds.entries()) {
+    await moveWaypointsToLeg(transaction, waypointsByOwner[index]!, ownerId);
+  }
 }
 
-/** Stores the tour's waypoints so that its route is `legs`. Only those that differ are written. */
+/** Stores the tour's waypoints so that its route is `legs`. */
 export async function storeLegs(
   transaction: Transaction,
   tourId: string,
@@ -49,9 +61,7 @@ export async function storeLegs(
 ): Promise<void> {
   const placeIds = (await listPlaceOrders(transaction, tourId)).map(({ id }) => id);
   for (const [index, leg] of legs.entries()) {
-    for (const [afterPlaceId, waypoints] of groupByAfterPlaceId(leg, legs[index + 1], placeIds)) {
-      await moveWaypointsToLeg(transaction, waypoints, afterPlaceId);
-    }
+    await storeLeg(transaction, leg, legs[index + 1], placeIds);
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Database } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { listPlaceOrders } from '../db/placeOrders';
 import { getRecords, getRoute } from '../db/recordReader';
 import { patchRecords, storeLocalRecords, writeRecords } from '../db/recordWriter';
@@ -13,7 +13,7 @@ import {
 import { getInsertChanges, getReorderChanges } from '../domain/route/placeOrder';
 import type { Leg } from '../domain/route/route';
 import { applyPatches } from './edits';
-import { moveWaypointsToLeg } from './legs';
+import { listPlaceIdsBetween, storeLeg } from './legs';
 
 /** Where a new place goes: where the recorded line passes it, at the end, or at an index. */
 export type Placement = 'proposed' | 'end' | number;
@@ -22,6 +22,31 @@ function findInsertion(legs: Leg[], fields: PlaceFields, placement: Placement): 
   if (typeof placement === 'number') return getLegInsertion(legs, placement, fields);
   const proposal = placement === 'proposed' ? proposeInsertion(legs, fields) : null;
   return proposal ?? getEndInsertion(legs);
+}
+
+/**
+ * Returns a new place's index among `placeIds`, which include the deleted places. It precedes the
+ * first deleted place that its leg passes later, so that restoring that place keeps the route.
+ */
+async function findOrderIndex(
+  transaction: Transaction,
+  placeIds: string[],
+  legs: Leg[],
+  { index, waypointCount }: Insertion,
+): Promise<number> {
+  const deletedIds = listPlaceIdsBetween(placeIds, legs[index]!, legs[index + 1]);
+  const laterIndexes = (await getRecords(transaction, 'places', deletedIds))
+    .filter((place) => {
+      const ownIndex = legs[index]!.waypoints.findIndex(
+        ({ afterPlaceId }) => afterPlaceId === place.id,
+      );
+      const splitIndex =
+        ownIndex >= 0 ? ownIndex : getLegInsertion(legs, index, place).waypointCount;
+      return splitIndex > waypointCount;
+    })
+    .map((place) => placeIds.indexOf(place.id));
+  const nextPlace = legs[index + 1]?.place;
+  return Math.min(nextPlace ? placeIds.indexOf(nextPlace.id) : placeIds.length, ...laterIndexes);
 }
 
 /** The form chooses `id` when it opens, so saving twice stores one place. */
@@ -34,15 +59,18 @@ export async function addPlace(
   await writeRecords(database, async (transaction) => {
     if ((await getRecords(transaction, 'places', [id])).length > 0) return;
     const legs = await getRoute(transaction, tourId);
-    const { index, waypointCount } = findInsertion(legs, fields, placement);
+    const insertion = findInsertion(legs, fields, placement);
     const places = await listPlaceOrders(transaction, tourId);
-    const nextIndex = places.findIndex((place) => place.id === legs[index + 1]?.place?.id);
-    const { order, changes } = getInsertChanges(places, nextIndex < 0 ? places.length : nextIndex);
+    const placeIds = places.map((place) => place.id);
+    const orderIndex = await findOrderIndex(transaction, placeIds, legs, insertion);
+    const { order, changes } = getInsertChanges(places, orderIndex);
     const updatedAt = new Date().toISOString();
     const place: Place = { id, tourId, order, ...fields, updatedAt, deleted: false };
     await storeLocalRecords(transaction, { places: [place] });
     await patchRecords(transaction, { places: changes });
-    await moveWaypointsToLeg(transaction, legs[index]?.waypoints.slice(waypointCount) ?? [], id);
+    const waypoints = legs[insertion.index]!.waypoints.slice(insertion.waypointCount);
+    placeIds.splice(orderIndex, 0, id);
+    await storeLeg(transaction, { place, waypoints }, legs[insertion.index + 1], placeIds);
   });
 }
 

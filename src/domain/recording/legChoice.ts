@@ -1,6 +1,6 @@
 import type { LatLon } from '../geo/coordinates';
 import { getDistanceM, getSegmentApproach } from '../geo/distance';
-import type { Place } from '../records';
+import { UNKNOWN_INSTANT, type Place, type Waypoint } from '../records';
 import { getLegDistanceToM, getLegInsertion } from '../route/insertion';
 import type { Leg } from '../route/route';
 
@@ -8,6 +8,11 @@ import type { Leg } from '../route/route';
 export const ARRIVAL_RADIUS_M = 200;
 /** A place added this close to the device is the place where the traveller is. */
 export const NEARBY_RADIUS_M = 1000;
+
+/** A path without times was drawn or imported, and may be a plan. */
+export function hasRecordedWaypoint(waypoints: readonly Waypoint[]): boolean {
+  return waypoints.some(({ recordedAt }) => recordedAt !== UNKNOWN_INSTANT);
+}
 
 /** Among legs that are equally near `position`, prefers the first one from `minIndex` on. */
 function findNearestLegIndex(legs: readonly Leg[], position: LatLon, minIndex: number): number {
@@ -28,7 +33,11 @@ function findNearestLegIndex(legs: readonly Leg[], position: LatLon, minIndex: n
  * Returns the leg of the last of the places that directly follow the leg at `legIndex` and lie near
  * `position`, such as a hotel some way from the car park. Returns -1 if there is none.
  */
-function findOvernightLegIndex(legs: readonly Leg[], legIndex: number, position: LatLon): number {
+function findNearbyFollowingLegIndex(
+  legs: readonly Leg[],
+  legIndex: number,
+  position: LatLon,
+): number {
   let index = legIndex;
   while (legs[index + 1] && getDistanceM(legs[index + 1]!.place!, position) <= NEARBY_RADIUS_M) {
     index += 1;
@@ -38,10 +47,10 @@ function findOvernightLegIndex(legs: readonly Leg[], legIndex: number, position:
 
 /** Returns the index of the leg in which a recording starts whose first fix is at `position`. */
 export function findStartLegIndex(legs: readonly Leg[], position: LatLon): number {
-  const lastRecordedIndex = legs.map((leg) => leg.waypoints.length > 0).lastIndexOf(true);
-  const overnightIndex =
-    lastRecordedIndex < 0 ? -1 : findOvernightLegIndex(legs, lastRecordedIndex, position);
-  if (overnightIndex >= 0) return overnightIndex;
+  const lastRecordedIndex = legs.map((leg) => hasRecordedWaypoint(leg.waypoints)).lastIndexOf(true);
+  const followingIndex =
+    lastRecordedIndex < 0 ? -1 : findNearbyFollowingLegIndex(legs, lastRecordedIndex, position);
+  if (followingIndex >= 0) return followingIndex;
 
   const index = findNearestLegIndex(legs, position, Math.max(lastRecordedIndex, 0));
   const { waypoints } = legs[index]!;

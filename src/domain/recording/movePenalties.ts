@@ -5,7 +5,7 @@ import type { Gap } from './cheapestGaps';
 import { ARRIVAL_RADIUS_M, NEARBY_RADIUS_M } from './legChoice';
 
 /** Keeps a place in its gap when another gap is as good. */
-const MIN_PENALTY_M = 1;
+export const MIN_PENALTY_M = 1;
 
 /** The gaps of a tour's path, in order. Places can move to those from the first to the last index. */
 export interface GapRange {
@@ -18,7 +18,10 @@ function getDistanceToGapM(place: Place, { from, to }: Gap): number {
   return getSegmentApproach(place, (from ?? to)!, (to ?? from)!).distanceM;
 }
 
-/** A place near its gap moves freely until the path leaves it. Another pass costs that radius. */
+/**
+ * A place within `NEARBY_RADIUS_M` of its gap moves freely along that pass, which ends where the
+ * path leaves `radiusM` around it. Any other gap costs `radiusM`.
+ */
 function getPassPenaltiesM(place: Place, gaps: Gap[], currentGapIndex: number): number[] {
   const distanceM = getDistanceToGapM(place, gaps[currentGapIndex]!);
   if (distanceM > NEARBY_RADIUS_M) return gaps.map(() => MIN_PENALTY_M);
@@ -43,7 +46,7 @@ export function getMovePenaltiesM(
   }
   const isSkipped = currentGapIndex > firstGapIndex && currentGapIndex < lastGapIndex;
   if (isSkipped) return gaps.map(() => MIN_PENALTY_M);
-  // A place before or after the range may be unvisited: entering the path costs its distance.
+  // A place outside the range may be unvisited, so any gap but the last costs its distance from it.
   return gaps.map((gap, gapIndex) =>
     gapIndex === lastGapIndex ? MIN_PENALTY_M : getDistanceToGapM(place, gap),
   );

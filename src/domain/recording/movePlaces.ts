@@ -1,10 +1,8 @@
-import { getDistanceM } from '../geo/distance';
-import { UNKNOWN_INSTANT, type Place, type Waypoint } from '../records';
+import { UNKNOWN_INSTANT } from '../records';
 import { getRoutePlaces, type Leg } from '../route/route';
 import { findCheapestGapIndexes } from './cheapestGaps';
-import { getMovePenaltiesM } from './movePenalties';
-
-// A split is the number of the tour's waypoints that precede a place.
+import { getMovePenaltiesM, MIN_PENALTY_M } from './movePenalties';
+import { isEditedAfter, isPinned } from './pinnedPlaces';
 
 /** Bounds the work on earlier recordings: their waypoints times the tour's places. */
 const MAX_EARLIER_PAIR_COUNT = 100_000;
@@ -17,67 +15,55 @@ function listIntegers(first: number, last: number): number[] {
   return Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
 }
 
-/** Such a path would be as short before the first place as after the last, where it belongs. */
-function isReturnToFirstPlace(path: Waypoint[], places: Place[]): boolean {
-  const [start, end] = [path[0]!, path.at(-1)!];
-  const radiusM = getDistanceM(start, end) / 2;
-  return getDistanceM(start, places.at(-1)!) < radiusM && getDistanceM(end, places[0]!) < radiusM;
-}
-
 /**
  * Moves the places, in order, to where the route is shortest; the waypoints keep their sequence.
- * A new recording lies from `startSplit` to `endSplit`. The path before it is split again too, since
- * it can hold planned places that only the new recording visits.
+ * A new recording lies from `startIndex` up to `endIndex` of the tour's waypoints. The path before it
+ * is split again too, since it can hold planned places that only the new recording visits.
  */
-function movePlaces(legs: readonly Leg[], startSplit: number, endSplit: number): Leg[] {
-  const path = legs.flatMap((leg) => leg.waypoints);
+function movePlaces(legs: readonly Leg[], startIndex: number, endIndex: number): Leg[] {
+  const waypoints = legs.flatMap((leg) => leg.waypoints);
+  const path = { waypoints, startIndex, endIndex };
   const places = getRoutePlaces(legs);
-  const minSplit = Math.max(0, startSplit - getEarlierWaypointLimit(legs));
+  const minIndex = Math.max(0, startIndex - getEarlierWaypointLimit(legs));
 
+  // A split index is the number of waypoints that precede a place. Each one here has a gap.
   let waypointCount = 0;
-  const currentSplits = legs.slice(0, -1).map((leg) => (waypointCount += leg.waypoints.length));
-  const splits = [...new Set([...currentSplits, ...listIntegers(minSplit, endSplit)])].sort(
+  const currentIndexes = legs.slice(0, -1).map((leg) => (waypointCount += leg.waypoints.length));
+  const splitIndexes = [...new Set([...currentIndexes, ...listIntegers(minIndex, endIndex)])].sort(
     (left, right) => left - right,
   );
   const range = {
-    gaps: splits.map((split) => ({ from: path[split - 1], to: path[split] })),
-    firstGapIndex: splits.indexOf(minSplit),
-    lastGapIndex: splits.indexOf(endSplit),
+    gaps: splitIndexes.map((index) => ({ from: waypoints[index - 1], to: waypoints[index] })),
+    firstGapIndex: splitIndexes.indexOf(minIndex),
+    lastGapIndex: splitIndexes.indexOf(endIndex),
   };
 
-  /** Whether `place` was edited after the path at `split` existed, so that the user decided on it. */
-  function isEditedAfter(place: Place, split: number): boolean {
-    return split < startSplit && place.updatedAt >= path[split]!.recordedAt;
-  }
-
-  function isPinned(place: Place, currentSplit: number): boolean {
-    if (isEditedAfter(place, currentSplit)) return true;
-    if (currentSplit > 0) return false;
-    return place.kind === 'start' || (place === places[0] && isReturnToFirstPlace(path, places));
-  }
-
   const placesToInsert = places.map((place, placeIndex) => {
-    const currentSplit = currentSplits[placeIndex]!;
-    const movePenaltiesM = isPinned(place, currentSplit)
+    const currentIndex = currentIndexes[placeIndex]!;
+    const movePenaltiesM = isPinned(place, places, path, currentIndex)
       ? null
-      : getMovePenaltiesM(legs[placeIndex + 1]!, range, splits.indexOf(currentSplit));
-    const penaltiesM = splits.map((split, gapIndex) => {
-      if (split === currentSplit) return 0;
-      const isAllowed = split >= minSplit && split <= endSplit && !isEditedAfter(place, split);
-      return movePenaltiesM && isAllowed ? movePenaltiesM[gapIndex]! : Infinity;
+      : getMovePenaltiesM(legs[placeIndex + 1]!, range, splitIndexes.indexOf(currentIndex));
+    // A place logged between two recordings was probably visited between them, however far off.
+    const isLoggedInBetween = startIndex > 0 && isEditedAfter(place, path, startIndex - 1);
+    const penaltiesM = splitIndexes.map((splitIndex, gapIndex) => {
+      if (splitIndex === currentIndex) return 0;
+      const isInRange = splitIndex >= minIndex && splitIndex <= endIndex;
+      if (!movePenaltiesM || !isInRange || isEditedAfter(place, path, splitIndex)) return Infinity;
+      const isFree = isLoggedInBetween && splitIndex === startIndex && currentIndex >= endIndex;
+      return isFree ? MIN_PENALTY_M : movePenaltiesM[gapIndex]!;
     });
     return { position: place, penaltiesM };
   });
 
   const gapIndexes = findCheapestGapIndexes(range.gaps, placesToInsert);
-  const legStarts = [0, ...gapIndexes.map((gapIndex) => splits[gapIndex])];
+  const legStarts = [0, ...gapIndexes.map((gapIndex) => splitIndexes[gapIndex])];
   return legs.map(({ place }, legIndex) => ({
     place,
-    waypoints: path.slice(legStarts[legIndex], legStarts[legIndex + 1]),
+    waypoints: waypoints.slice(legStarts[legIndex], legStarts[legIndex + 1]),
   }));
 }
 
-/** Moves the places along a recording, whose waypoints `recordedIds` are contiguous in `legs`. */
+/** Moves the places along the recording that has the waypoints `recordedIds`. */
 export function movePlacesAlongRecording(
   legs: readonly Leg[],
   recordedIds: ReadonlySet<string>,
@@ -93,12 +79,12 @@ export function movePlacesAround(legs: readonly Leg[], placeId: string): Leg[] {
   const legIndex = legs.findIndex((leg) => leg.place?.id === placeId);
   const countWaypoints = (someLegs: readonly Leg[]): number =>
     someLegs.reduce((count, leg) => count + leg.waypoints.length, 0);
-  const endSplit = Math.min(
+  const endIndex = Math.min(
     countWaypoints(legs),
     countWaypoints(legs.slice(0, legIndex)) + Math.floor(getEarlierWaypointLimit(legs) / 2),
   );
   const plannedLegs = legs.map((leg, index) =>
     index === legIndex ? { ...leg, place: { ...leg.place!, updatedAt: UNKNOWN_INSTANT } } : leg,
   );
-  return movePlaces(plannedLegs, endSplit, endSplit);
+  return movePlaces(plannedLegs, endIndex, endIndex);
 }

@@ -1,40 +1,57 @@
 import { getLineLengthM } from '../geo/distance';
 import type { Place, Waypoint } from '../records';
 import { getRoutePoints, type Leg } from '../route/route';
+import { hasRecordedWaypoint } from './legChoice';
 import { movePlacesAlongRecording } from './movePlaces';
 
-/** A leg's waypoints of one recording, with any added by hand between them, and the remainder. */
+/** A leg, with one recording's waypoints apart. Those include any added by hand between them. */
 interface LegPartition {
   place: Place | null;
-  before: Waypoint[];
-  recorded: Waypoint[];
-  after: Waypoint[];
+  precedingWaypoints: Waypoint[];
+  recordedWaypoints: Waypoint[];
+  followingWaypoints: Waypoint[];
 }
 
 function partitionLeg({ place, waypoints }: Leg, recordedIds: ReadonlySet<string>): LegPartition {
   const isRecordedByIndex = waypoints.map(({ id }) => recordedIds.has(id));
-  const start = isRecordedByIndex.indexOf(true);
-  if (start < 0) return { place, before: waypoints, recorded: [], after: [] };
-  const end = isRecordedByIndex.lastIndexOf(true) + 1;
-  const recorded = waypoints.slice(start, end);
-  return { place, before: waypoints.slice(0, start), recorded, after: waypoints.slice(end) };
+  const isRecorded = isRecordedByIndex.includes(true);
+  const startIndex = isRecorded ? isRecordedByIndex.indexOf(true) : waypoints.length;
+  const endIndex = isRecorded ? isRecordedByIndex.lastIndexOf(true) + 1 : waypoints.length;
+  return {
+    place,
+    precedingWaypoints: waypoints.slice(0, startIndex),
+    recordedWaypoints: waypoints.slice(startIndex, endIndex),
+    followingWaypoints: waypoints.slice(endIndex),
+  };
+}
+
+/** Returns the route with the recording's waypoints moved into the legs `minIndex..maxIndex`. */
+function confineRecording(partitions: LegPartition[], minIndex: number, maxIndex: number): Leg[] {
+  return partitions.map(({ place, precedingWaypoints, followingWaypoints }, legIndex) => {
+    const recordedWaypoints = partitions
+      .filter((_, index) => Math.min(Math.max(index, minIndex), maxIndex) === legIndex)
+      .flatMap((partition) => partition.recordedWaypoints);
+    return {
+      place,
+      waypoints: [...precedingWaypoints, ...recordedWaypoints, ...followingWaypoints],
+    };
+  });
 }
 
 /**
- * Returns the route with the recording contiguous. Its parts before the leg at `firstIndex` go to
- * the end of that leg; those from the next leg with other waypoints on go to the leg before it.
+ * Returns the routes that a recording can form with the paths in later legs: as it was stored,
+ * wholly before the first such path, and after the last recorded one, as a way back.
  */
-function joinRecording(partitions: LegPartition[], firstIndex: number): Leg[] {
-  const blockedIndex = partitions.findIndex(
-    ({ before }, index) => index > firstIndex && before.length > 0,
-  );
-  const lastIndex = (blockedIndex < 0 ? partitions.length : blockedIndex) - 1;
-  return partitions.map(({ place, before, after }, index) => {
-    const recorded = partitions
-      .filter((_, source) => Math.min(Math.max(source, firstIndex), lastIndex) === index)
-      .flatMap((partition) => partition.recorded);
-    return { place, waypoints: [...before, ...recorded, ...after] };
-  });
+function listCandidateRoutes(legs: readonly Leg[], partitions: LegPartition[]): (readonly Leg[])[] {
+  const startIndex = partitions.findIndex(({ recordedWaypoints }) => recordedWaypoints.length > 0);
+  const paths = partitions.map(({ precedingWaypoints }) => precedingWaypoints);
+  const nextPathIndex = paths.findIndex((path, index) => index > startIndex && path.length > 0);
+  if (nextPathIndex < 0) return [legs];
+
+  const routes = [confineRecording(partitions, startIndex, nextPathIndex - 1), legs];
+  const lastRecordedIndex = paths.map(hasRecordedWaypoint).lastIndexOf(true);
+  if (lastRecordedIndex <= startIndex) return routes;
+  return [...routes, confineRecording(partitions, lastRecordedIndex, legs.length - 1)];
 }
 
 /**
@@ -43,18 +60,12 @@ function joinRecording(partitions: LegPartition[], firstIndex: number): Leg[] {
  */
 export function splitRecordedPath(legs: readonly Leg[], recordedIds: ReadonlySet<string>): Leg[] {
   const partitions = legs.map((leg) => partitionLeg(leg, recordedIds));
-  const startIndex = partitions.findIndex(({ recorded }) => recorded.length > 0);
-  if (startIndex < 0) return [...legs];
-  const inPlace = movePlacesAlongRecording(joinRecording(partitions, startIndex), recordedIds);
-  const lastPathIndex = partitions.map(({ before }) => before.length > 0).lastIndexOf(true);
-  if (lastPathIndex <= startIndex) return inPlace;
-
-  // A recording that began before an existing path either fills a leg in or is the way back. Both
-  // routes are measured from one origin, or a way back would be shorter as the way to the start.
-  const appendedLegs = joinRecording(partitions, lastPathIndex);
-  const appended = movePlacesAlongRecording(appendedLegs, recordedIds);
-  const origin = getRoutePoints(appendedLegs).slice(0, 1);
-  const getLengthM = (route: Leg[]): number =>
-    getLineLengthM([...origin, ...getRoutePoints(route)]);
-  return getLengthM(appended) < getLengthM(inPlace) ? appended : inPlace;
+  if (partitions.every(({ recordedWaypoints }) => recordedWaypoints.length === 0)) return [...legs];
+  const routes = listCandidateRoutes(legs, partitions).map((route) =>
+    movePlacesAlongRecording(route, recordedIds),
+  );
+  // All are measured from one origin, or a way back would be shorter as the way to the start.
+  const origin = getRoutePoints(legs).slice(0, 1);
+  const lengthsM = routes.map((route) => getLineLengthM([...origin, ...getRoutePoints(route)]));
+  return routes[lengthsM.indexOf(Math.min(...lengthsM))]!;
 }

@@ -28,25 +28,27 @@ function isContinuation(path: Path, next: Path): boolean {
 
 /** Maps each path to the one that continues it. */
 function linkPaths(paths: Path[]): Map<Path, Path> {
-  const timeline = paths.filter(isRecorded).sort((a, b) => getStartMs(a) - getStartMs(b));
+  const pathsByStartTime = paths.filter(isRecorded).sort((a, b) => getStartMs(a) - getStartMs(b));
   const nextByPath = new Map<Path, Path>();
-  timeline.forEach((path, index) => {
-    const next = timeline[index + 1];
+  pathsByStartTime.forEach((path, index) => {
+    const next = pathsByStartTime[index + 1];
     if (next && isContinuation(path, next)) nextByPath.set(path, next);
   });
   return nextByPath;
 }
 
-/** Returns the legs that `orphans` can follow without leaving the sequence of their recording. */
+/** Returns the legs that `orphanedPath` can follow without leaving the sequence of their recording. */
 function findIndexRange(
   legs: Leg[],
-  orphans: Path,
+  orphanedPath: Path,
   nextByPath: Map<Path, Path>,
 ): { minIndex: number; maxIndex: number } {
-  const previousIndex = legs.findIndex(({ waypoints }) => nextByPath.get(waypoints) === orphans);
+  const previousIndex = legs.findIndex(
+    ({ waypoints }) => nextByPath.get(waypoints) === orphanedPath,
+  );
   const minIndex = Math.max(previousIndex, 0);
   const paths = legs.map((leg) => leg.waypoints);
-  let next = nextByPath.get(orphans);
+  let next = nextByPath.get(orphanedPath);
   while (next && !paths.includes(next)) next = nextByPath.get(next);
   const nextIndex = next ? paths.indexOf(next) : -1;
   return { minIndex, maxIndex: nextIndex > minIndex ? nextIndex - 1 : legs.length - 1 };
@@ -63,19 +65,21 @@ export function insertOrphans(legs: readonly Leg[], orphanedPaths: readonly Path
   const livePaths = legs.map((leg) => leg.waypoints).filter((path) => path.length > 0);
   const nextByPath = linkPaths([...livePaths, ...orphanedPaths]);
 
-  for (const orphans of [...orphanedPaths].sort((a, b) => getStartMs(a) - getStartMs(b))) {
-    const { minIndex, maxIndex } = findIndexRange(allLegs, orphans, nextByPath);
+  for (const orphanedPath of [...orphanedPaths].sort((a, b) => getStartMs(a) - getStartMs(b))) {
+    const { minIndex, maxIndex } = findIndexRange(allLegs, orphanedPath, nextByPath);
     const addedDistancesM = allLegs.map((leg, index) => {
       if (index < minIndex || index > maxIndex) return Infinity;
       const end = leg.waypoints.at(-1) ?? leg.place;
       const nextStart = allLegs[index + 1]?.place ?? allLegs[index + 1]?.waypoints[0];
       return (
-        getGapM(end, orphans[0]) + getGapM(orphans.at(-1), nextStart) - getGapM(end, nextStart)
+        getGapM(end, orphanedPath[0]) +
+        getGapM(orphanedPath.at(-1), nextStart) -
+        getGapM(end, nextStart)
       );
     });
     // On a tie the later leg wins, so that a path follows a lone place instead of leading to it.
     const index = addedDistancesM.lastIndexOf(Math.min(...addedDistancesM));
-    allLegs.splice(index + 1, 0, { place: null, waypoints: orphans });
+    allLegs.splice(index + 1, 0, { place: null, waypoints: orphanedPath });
   }
   return allLegs;
 }

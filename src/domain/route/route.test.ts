@@ -95,7 +95,7 @@ describe('buildRoute with a recording whose places are missing', () => {
     expect(getHundredths(buildRoute([], waypoints))).toEqual([0, 4, 6, 9, 6, 0]);
   });
 
-  test('places a later path by distance when it does not continue the earlier one', () => {
+  test('inserts a later path by distance when it does not continue the earlier one', () => {
     const places = buildPlaces('tour', onEquator(0, 0.5));
     const waypoints = [
       ...buildTimedLeg(places[1].id, [60, 10], [70, 11]),
@@ -105,7 +105,7 @@ describe('buildRoute with a recording whose places are missing', () => {
     expect(getHundredths(buildRoute(places, waypoints))).toEqual([0, 10, 20, 50, 60, 70]);
   });
 
-  test('places an earlier path by distance when a later one does not continue it', () => {
+  test('inserts an earlier path by distance when a later one does not continue it', () => {
     const places = buildPlaces('tour', onEquator(0, 0.1));
     const waypoints = [
       ...buildTimedLeg(places[0].id, [1, 12], [4, 13]),
@@ -125,7 +125,7 @@ describe('buildRoute with a recording whose places are missing', () => {
     expect(getHundredths(buildRoute(places, waypoints))).toEqual([0, 2, 49, 43, 1]);
   });
 
-  test('places a path drawn by hand by distance, whatever time it repeats', () => {
+  test('inserts a path drawn by hand by distance, whatever time it repeats', () => {
     const places = buildPlaces('tour', onEquator(0, 0.3, 0.6));
     const waypoints = [
       ...buildTimedLeg(places[0].id, [10, 10], [20, 11]),

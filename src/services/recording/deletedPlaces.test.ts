@@ -1,9 +1,11 @@
+import { buildPlaceFields } from '../../../test/factories';
 import { buildFixes, createRecordingFixture } from '../../../test/recordingFixture';
 import { buildNamedPosition, createRouteFixture, toPosition } from '../../../test/routeFixture';
 import { getRoute } from '../../db/recordReader';
 import { getTourSummary } from '../../db/tourSummaries';
 import { summarizeRoute } from '../../domain/route/summary';
 import { deleteRecord, restoreRecord } from '../edits';
+import { addPlace } from '../places';
 import { moveWaypoint } from '../waypoints';
 import { recordFixes, stopRecording } from './recorder';
 
@@ -93,6 +95,18 @@ test('Undo is exact although the recording has gone on meanwhile', async () => {
   await restoreRecord(database, 'places', fixture.places[1].id);
 
   expect(await describeRoute()).toEqual(['A', 1, 2, 3, 4, 5, 'Inn']);
+});
+
+test('a place added before a deleted place stays before it on restore', async () => {
+  const items = [A, 2, 4, buildNamedPosition('B', 10), 12, buildNamedPosition('C', 20)];
+  const { database, tour, places, describeRoute } = await createRouteFixture(items);
+  await deleteRecord(database, 'places', places[1].id);
+  const fields = buildPlaceFields({ name: 'Cafe', ...toPosition(3) });
+  await addPlace(database, { id: 'cafe', tourId: tour.id }, fields);
+
+  await restoreRecord(database, 'places', places[1].id);
+
+  expect(await describeRoute()).toEqual(['A', 2, 'Cafe', 4, 'B', 12, 'C']);
 });
 
 test('a restore is exact although the path was corrected meanwhile', async () => {

@@ -1,5 +1,9 @@
 import { buildPlaceFields } from '../../../test/factories';
-import { buildFixes, createRecordingFixture } from '../../../test/recordingFixture';
+import {
+  buildFixes,
+  createRecordingFixture,
+  describeRecordedRoute,
+} from '../../../test/recordingFixture';
 import { buildNamedPosition, toPosition } from '../../../test/routeFixture';
 import { FINE_DETAIL } from '../../domain/recording/recording';
 import { addPlace } from '../places';
@@ -7,13 +11,6 @@ import { addWaypoint } from '../waypoints';
 import { recordFixes, startRecording, stopRecording } from './recorder';
 
 const A = buildNamedPosition('A', 0);
-
-async function describeRecordedRoute(items, steps) {
-  const { context, describeRoute } = await createRecordingFixture(items);
-  await recordFixes(context, buildFixes(steps));
-  await stopRecording(context);
-  return describeRoute();
-}
 
 test('a tour without places records one path', async () => {
   expect(await describeRecordedRoute([], [1, 2, 3])).toEqual([1, 2, 3]);
@@ -66,14 +63,6 @@ test('a loop reaches its end place only on the return', async () => {
   expect(route).toEqual(['A', 0.05, 1, 2, 1, -1, -0.05, 'End']);
 });
 
-test('a second day starts in the leg of the place where the first ended', async () => {
-  const items = [A, 2, 4, buildNamedPosition('B', 5), buildNamedPosition('C', 20)];
-
-  const route = await describeRecordedRoute(items, [5.1, 6, 7]);
-
-  expect(route).toEqual(['A', 2, 4, 'B', 5.1, 6, 7, 'C']);
-});
-
 test('a recording on the way to the only place leads to it', async () => {
   const route = await describeRecordedRoute([buildNamedPosition('Hotel', 4)], [1, 2, 3, 3.9]);
 
@@ -100,19 +89,6 @@ test('a place added between two fixes far apart starts a new leg', async () => {
   await recordFixes(context, buildFixes([6, 8], 4));
 
   expect(await describeRoute()).toEqual(['A', 0.1, 2, 4, 'Lunch', 6, 8]);
-});
-
-test('a second day starts after a hotel that lies some way from the road', async () => {
-  const { context, describeRoute } = await createRecordingFixture([
-    A,
-    2,
-    4,
-    buildNamedPosition('Hotel', 4, 0.5),
-  ]);
-
-  await recordFixes(context, buildFixes([4.1, 6, 8]));
-
-  expect(await describeRoute()).toEqual(['A', 2, 4, 'Hotel', 4.1, 6, 8]);
 });
 
 test('a distant place added while recording stays ahead of the path', async () => {
@@ -194,46 +170,6 @@ test('a round trip that starts nearest its last leg visits the places in order',
   expect(route).toEqual([0, 2, 4, 'A', 5, 7, 'B', 7.6, 4, 2, 'C', 1]);
 });
 
-describe('the way home, after a second night at a hotel', () => {
-  const items = [A, 2, 4, buildNamedPosition('Hotel', 5), 7, buildNamedPosition('Lake', 9), 7, 5];
-  const earlierDays = ['A', 2, 4, 'Hotel', 7, 'Lake', 7, 5];
-
-  test('follows the earlier days when it starts at the hotel', async () => {
-    expect(await describeRecordedRoute(items, [4.9, 4, 3])).toEqual([...earlierDays, 4.9, 4, 3]);
-  });
-
-  test('follows the earlier days when it starts on the road of the first day', async () => {
-    expect(await describeRecordedRoute(items, [3, 2, 1])).toEqual([...earlierDays, 3, 2, 1]);
-  });
-});
-
-test('an unfinished earlier leg is continued, although a later one is recorded', async () => {
-  const items = [A, 1, 2, buildNamedPosition('B', 10), 12, 19, buildNamedPosition('C', 20)];
-
-  const route = await describeRecordedRoute(items, [2.1, 3, 4]);
-
-  expect(route).toEqual(['A', 1, 2, 2.1, 3, 4, 'B', 12, 19, 'C']);
-});
-
-test('a day trip from a hotel that is planned three times starts at its next stay', async () => {
-  const hotel = buildNamedPosition('Hotel', 0);
-  const items = [
-    hotel,
-    2,
-    buildNamedPosition('S', 3),
-    1,
-    hotel,
-    buildNamedPosition('T', -9),
-    hotel,
-  ];
-
-  const { context, describeRoute } = await createRecordingFixture(items);
-
-  await recordFixes(context, buildFixes([-0.1, -1, -2]));
-
-  expect(await describeRoute()).toEqual(['Hotel', 2, 'S', 1, 'Hotel', -0.1, -1, -2, 'T', 'Hotel']);
-});
-
 test('a tour planned to end at the hotel where the recording starts lies along the path', async () => {
   const places = [
     buildNamedPosition('Lake', 2.5, 1),
@@ -271,76 +207,12 @@ test('places that the path never nears stay ahead, although the route is longer 
   expect(route).toEqual(['A', -0.1, -2, -4, 'Far', 'End']);
 });
 
-test('a place that an earlier day skipped moves to the day that visits it', async () => {
-  const castle = { ...buildNamedPosition('Castle', 6.5), updatedAt: '2020-01-01T00:00:00.000Z' };
-  const items = [A, 1, castle, 2, 3];
-
-  expect(await describeRecordedRoute(items, [4, 5, 6, 7])).toEqual([
-    ...['A', 1, 2, 3],
-    ...[4, 5, 6, 'Castle', 7],
-  ]);
-});
-
-describe('a place that an earlier day passed, and that is stored after that day', () => {
-  const recordedAt = '2025-05-02T10:00:00.000Z';
-  const earlierDay = [1, 2, 3].map((eastKm) => ({ ...toPosition(eastKm), recordedAt }));
-
-  function describeRouteAfterNextDay(updatedAt) {
-    const inn = { ...buildNamedPosition('Inn', 1.5), updatedAt };
-    return describeRecordedRoute([A, ...earlierDay, inn], [3.1, 4, 5]);
-  }
-
-  test('moves into that day if it was planned before it', async () => {
-    const route = await describeRouteAfterNextDay('2025-05-01T10:00:00.000Z');
-
-    expect(route).toEqual(['A', 1, 'Inn', 2, 3, 3.1, 4, 5]);
-  });
-
-  test('stays after that day if the user put it there afterwards', async () => {
-    const route = await describeRouteAfterNextDay('2025-05-02T20:00:00.000Z');
-
-    expect(route).toEqual(['A', 1, 2, 3, 3.1, 4, 5, 'Inn']);
-  });
-});
-
-test('a place that the user put in an earlier day stays, although a later day comes closer', async () => {
-  const castle = { ...buildNamedPosition('Castle', 3, 0.9), updatedAt: '2026-01-01T00:00:00.000Z' };
-
-  const route = await describeRecordedRoute([A, 2, castle, 4, 6], [6.1, [5, 1], [4, 1], [2, 1]]);
-
-  expect(route).toEqual(['A', 2, 'Castle', 4, 6, 6.1, 5, 4, 2]);
-});
-
 test('a way home that starts some kilometres after the last place follows it', async () => {
   const places = [A, buildNamedPosition('B', 100)];
 
   const route = await describeRecordedRoute(places, [95, 80, 60, 40, 20, 0.1]);
 
   expect(route).toEqual(['A', 'B', 95, 80, 60, 40, 20, 0.1]);
-});
-
-describe('a recording that starts in an earlier leg without a path', () => {
-  const items = [A, buildNamedPosition('B', 6), 7, 8];
-
-  test('fills that leg in when it runs along it', async () => {
-    expect(await describeRecordedRoute(items, [2, 3, 4])).toEqual(['A', 2, 3, 4, 'B', 7, 8]);
-  });
-
-  test('stays in that leg when it runs up to its end', async () => {
-    expect(await describeRecordedRoute(items, [2, 4, 5.9])).toEqual(['A', 2, 4, 5.9, 'B', 7, 8]);
-  });
-
-  test('follows the earlier path when it is the way back', async () => {
-    expect(await describeRecordedRoute(items, [5, 3, 1])).toEqual(['A', 'B', 7, 8, 5, 3, 1]);
-  });
-});
-
-test('a return that starts on the road of an earlier day follows all earlier days', async () => {
-  const items = [A, 2, 4, 6, buildNamedPosition('B', 7), 20, 30];
-
-  const route = await describeRecordedRoute(items, [3, 2, 1]);
-
-  expect(route).toEqual(['A', 2, 4, 6, 'B', 20, 30, 3, 2, 1]);
 });
 
 test('a waypoint added by hand while recording keeps its position on Stop', async () => {
@@ -359,12 +231,14 @@ test('a recording that starts between the way out and the way back takes the way
   expect(await describeRecordedRoute(places, [2, 3, 4])).toEqual(['A', 2, 3, 4, 'B', 'End']);
 });
 
+test('an end that the path has not reached stays last', async () => {
+  const end = { ...buildNamedPosition('End', 0, 0.3), kind: 'end' };
+
+  expect(await describeRecordedRoute([A, end], [0.1, 2, 4])).toEqual(['A', 0.1, 2, 4, 'End']);
+});
+
 test('a start stays first, although the path only leads to it', async () => {
   const start = { ...buildNamedPosition('Start', 4), kind: 'start' };
 
   expect(await describeRecordedRoute([start], [1, 2, 3])).toEqual(['Start', 1, 2, 3]);
-});
-
-test('a recording that returns to the place of its leg follows the earlier path', async () => {
-  expect(await describeRecordedRoute([A, 1, 2], [9, 5, 1])).toEqual(['A', 1, 2, 9, 5, 1]);
 });
