@@ -5,6 +5,8 @@
 const ITEM_BOUNDARY = /\}\s*,\s*(?=\{\s*"[a-z])/i;
 const PLACEHOLDER_KEY = 'wendlogParsedItemsIndex';
 
+type Placeholder = { [PLACEHOLDER_KEY]?: number };
+
 interface JsonParser {
   write(chunk: string): void;
   /** Throws a SyntaxError if the chunks together are not valid JSON. */
@@ -34,8 +36,15 @@ export function createJsonParser(arrayKeys: readonly string[]): JsonParser {
     }
   }
 
-  function restoreItems(item: { [PLACEHOLDER_KEY]?: number } | null): unknown[] {
-    return parsedItems[item?.[PLACEHOLDER_KEY] ?? -1] ?? [item];
+  function restoreItems(outlineItems: readonly (Placeholder | null)[]): unknown[] {
+    // For 300,000 items, `flatMap` blocks for about 100 ms.
+    const items: unknown[] = [];
+    for (const item of outlineItems) {
+      const run = parsedItems[item?.[PLACEHOLDER_KEY] ?? -1];
+      if (Array.isArray(run)) run.forEach((parsedItem) => items.push(parsedItem));
+      else items.push(item);
+    }
+    return items;
   }
 
   const getOutline = (): string => outline + pendingText;
@@ -54,7 +63,7 @@ export function createJsonParser(arrayKeys: readonly string[]): JsonParser {
     end() {
       const document = JSON.parse(getOutline());
       for (const key of arrayKeys) {
-        if (Array.isArray(document?.[key])) document[key] = document[key].flatMap(restoreItems);
+        if (Array.isArray(document?.[key])) document[key] = restoreItems(document[key]);
       }
       return document;
     },
