@@ -25,6 +25,13 @@ async function renderGlobalMap(records = { tours: [alps, coast], places }) {
   return device.map;
 }
 
+/** The lines load after the markers. */
+async function renderBothLines() {
+  const map = await renderGlobalMap();
+  await waitFor(() => expect(map.getView().lines).toHaveLength(2));
+  return map;
+}
+
 test('the totals follow the chosen unit', async () => {
   updateSettings({ unit: 'mi' });
   await renderGlobalMap({ tours: [alps], places: places.slice(0, 2) });
@@ -68,7 +75,7 @@ test('a tour that fills the screen is drawn with every bend', async () => {
 });
 
 test('a pressed line is highlighted, and the others are dimmed', async () => {
-  const map = await renderGlobalMap();
+  const map = await renderBothLines();
   act(() => map.getView().onPress({ lat: 44.8, lon: -6.7 }, null));
   expect(map.getView().lines).toMatchObject([
     { color: coast.color, width: 6 },
@@ -77,10 +84,10 @@ test('a pressed line is highlighted, and the others are dimmed', async () => {
 });
 
 test('the filter removes lines, and fits the rest after a gesture', async () => {
-  const map = await renderGlobalMap();
+  const map = await renderBothLines();
   act(() => map.getView().onCameraMoveStart(true));
   act(() => toggleFacetValue('type', 'bike'));
-  expect(map.getView().lines).toMatchObject([{ color: alps.color }]);
+  await waitFor(() => expect(map.getView().lines).toMatchObject([{ color: alps.color }]));
   expect(map.getView().camera.center.lon).toBeCloseTo(11.1);
 });
 
