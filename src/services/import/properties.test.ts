@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createTestDatabase } from '../../../test/database';
+import { closeTestDatabases, createTestDatabase } from '../../../test/database';
 import { buildWaypoint } from '../../../test/factories';
 import { defineLogbook } from '../../../test/logbookArbitrary';
 import {
@@ -89,7 +89,7 @@ test('export, then import, preserves every field', async () => {
 
     expect(sortById(await exportRecords(target))).toEqual(sortById(records));
   });
-  await fc.assert(property, { seed: SEED, numRuns: 40 });
+  await fc.assert(property.afterEach(closeTestDatabases), { seed: SEED, numRuns: 40 });
 });
 
 test('importing as new preserves the order, references and fields of a tour', async () => {
@@ -103,7 +103,7 @@ test('importing as new preserves the order, references and fields of a tour', as
       removeIdentity(await exportRecords(original)),
     );
   });
-  await fc.assert(property, { seed: SEED, numRuns: 40 });
+  await fc.assert(property.afterEach(closeTestDatabases), { seed: SEED, numRuns: 40 });
 });
 
 test('merging twice equals merging once', async () => {
@@ -121,7 +121,7 @@ test('merging twice equals merging once', async () => {
       expect(await dumpTables(database)).toEqual(tablesAfterFirstMerge);
     },
   );
-  await fc.assert(property, { seed: SEED, numRuns: 100 });
+  await fc.assert(property.afterEach(closeTestDatabases), { seed: SEED, numRuns: 100 });
 });
 
 test('a file with changed bytes imports or gets a clear error', async () => {
@@ -131,7 +131,7 @@ test('a file with changed bytes imports or gets a clear error', async () => {
     const parts = [bytes.subarray(0, offset), inserted, bytes.subarray(offset + removedCount)];
     return expectImportOrClearError(parseBytes(Buffer.concat(parts)));
   });
-  await fc.assert(property, { seed: SEED, numRuns: 300 });
+  await fc.assert(property.afterEach(closeTestDatabases), { seed: SEED, numRuns: 300 });
 });
 
 test('a file with a changed value imports or gets a clear error', async () => {
@@ -143,7 +143,7 @@ test('a file with a changed value imports or gets a clear error', async () => {
     const text = JSON.stringify(file, (_, value) => (index++ === target ? replacement : value));
     return expectImportOrClearError(parseText(text ?? ''));
   });
-  await fc.assert(property, { seed: SEED, numRuns: 500 });
+  await fc.assert(property.afterEach(closeTestDatabases), { seed: SEED, numRuns: 500 });
 });
 
 test('isValidWaypoint agrees with the waypoint schema', () => {
